@@ -1,0 +1,48 @@
+import {
+  BACKUP_BYTE_LIMIT,
+  BackupError,
+  readBackup,
+  restoreInto,
+  writeBackup,
+} from '../rules/backup.js';
+import { logChange } from '../rules/changeLog.js';
+import { dateOfDay } from '../rules/time.js';
+import { backupRefusal, storageMessage } from './messages.js';
+
+export function createBackupActions({ phone, database, stores, reader, wake, tell }) {
+  async function exportBackup() {
+    // Unread data shows as defaults, and a backup of those would pass for the user's own.
+    if (!stores.status.getState().loaded) return tell(storageMessage('read'));
+    const { now, zone } = reader.readMoment();
+    const text = writeBackup(database.read(), await reader.readRanges(), now);
+    await phone.files
+      .share(`volume-profiles-${dateOfDay(zone.dayOf(now))}.json`, text)
+      .catch((error) => tell({ title: 'Could not export the backup', body: error.message }));
+  }
+
+  /** Resolves to `{ backup }` for the user to confirm, to `{ refusal }`, or to `{}` if cancelled. */
+  async function pickBackup() {
+    try {
+      const file = await phone.files.pick();
+      if (!file) return {};
+      if (file.size > BACKUP_BYTE_LIMIT) throw new BackupError('The file is larger than 5 MB.');
+      return { backup: readBackup(await file.bytes(), await reader.readRanges()) };
+    } catch (error) {
+      const unreadable = `The file could not be read: ${error.message}`;
+      const refusal = backupRefusal(error instanceof BackupError ? error.message : unreadable);
+      await tell(refusal);
+      return { refusal };
+    }
+  }
+
+  async function restoreBackup(backup) {
+    const restored = await wake({
+      edit: (data, { now }) =>
+        logChange(restoreInto(data, backup), { id: phone.newId(), now, source: 'restore' }),
+    });
+    if (restored) await tell({ title: 'Backup restored' });
+    return restored;
+  }
+
+  return { exportBackup, pickBackup, restoreBackup };
+}

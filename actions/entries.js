@@ -1,0 +1,58 @@
+import { APPLY_MISSED } from './wake/announcer.js';
+import { PAUSE } from './wake/surfaces.js';
+
+/** The two ways in: Android waking the app, and the user opening it. */
+export function createEntries({ phone, stores, reader, queue, wake }, actions) {
+  const { system } = phone;
+  let opened = Promise.resolve();
+
+  function respondTo({ reason, action }) {
+    if (reason === 'action') return actions.setPaused(action === PAUSE.id);
+    if (reason === 'tile') return actions.applyNextFavourite();
+    return reason === 'gesture' ? actions.noteGesture() : wake({ reason });
+  }
+
+  /** The background task. Android holds a wake lock until it settles. */
+  async function handleWake(request) {
+    await respondTo(request);
+    await actions.checkEntitlementIfDue();
+  }
+
+  function open() {
+    opened = wake().then(actions.checkEntitlement);
+  }
+
+  /** Follows changes made outside the app, one reading at a time however fast they come. */
+  function watchAudio() {
+    let isWaiting = false;
+    return phone.audio.onChange(() => {
+      if (isWaiting) return;
+      isWaiting = true;
+      queue.enqueue(() => {
+        isWaiting = false;
+        return reader.readAudio();
+      });
+    });
+  }
+
+  /** Connects the screens to the phone, and returns the function that disconnects them. */
+  function connect() {
+    let audioWatch = null;
+    function onFrontChange(inFront) {
+      audioWatch?.remove();
+      audioWatch = inFront ? watchAudio() : null;
+      if (inFront) open();
+    }
+    onFrontChange(true);
+
+    const subscriptions = [
+      system.onFrontChange(onFrontChange),
+      system.onOnlineChange((online) => stores.access.setState({ online })),
+      phone.billing.onPurchase(actions.checkEntitlement),
+      phone.notifier.onAction((action) => action === APPLY_MISSED && actions.applyMissedRun()),
+    ];
+    return () => [audioWatch, ...subscriptions].forEach((subscription) => subscription?.remove());
+  }
+
+  return { handleWake, connect, whenOpened: () => opened };
+}

@@ -1,0 +1,71 @@
+// What the app says when something could not be done. `page` is the system page that puts it right.
+
+export const NO_POLICY_ACCESS = {
+  id: 'access',
+  title: 'Do Not Disturb access needed',
+  body: 'Without it, Android does not let the app use silent or Do Not Disturb. Schedules use vibrate in place of silent.',
+  page: 'policyAccess',
+  dialog: true,
+};
+
+export const RING_BLOCKED = { title: 'Turn off Do Not Disturb to change ringtone' };
+export const TOTAL_SILENCE = { title: 'Turn off total silence to change media and alarm volume' };
+export const NOTIFICATION_MUTED = { title: 'Turn up the ringtone to hear notifications' };
+
+export const USERS_DND = {
+  title: 'Do Not Disturb is still on',
+  body: 'It was turned on outside the app, so only Android’s own settings can turn it off.',
+  page: 'dnd',
+  dialog: true,
+};
+
+export const WRITE_IGNORED = {
+  id: 'ignored',
+  title: 'Android ignored a volume change',
+  body: 'Your phone may not be as you scheduled it. Open the app and check the volumes.',
+  dialog: true,
+};
+
+const STORAGE_MESSAGES = {
+  read: {
+    title: 'Could not read your saved data',
+    body: 'Nothing is lost. The app keeps trying, and schedules wait until then.',
+  },
+  write: { title: 'Could not save', body: 'Check that the phone has free storage.' },
+  tooLarge: { title: 'Could not save', body: 'That is more data than the app can keep.' },
+  newer: {
+    title: 'Your data is from a newer version',
+    body: 'Nothing is lost. Update the app to use it.',
+  },
+};
+
+export const storageMessage = (reason) => ({ id: 'storage', ...STORAGE_MESSAGES[reason] });
+
+export const damageMessage = (titles, ringsAgain) => ({
+  id: 'damage',
+  title: 'Some saved data was damaged',
+  body:
+    `The app kept a copy of your ${titles.join(' and ')} and started them afresh.` +
+    (ringsAgain ? ' The phone is back on its default levels.' : ''),
+  dialog: true,
+});
+
+export const failureMessage = (error) => ({
+  id: 'failure',
+  title: 'The app could not finish a change',
+  body: `It will try again shortly. ${error.message}`,
+});
+
+export const backupRefusal = (cause) => ({
+  title: 'Backup file not recognised',
+  body: cause,
+  dialog: true,
+});
+
+export const EFFECTS_REFUSED = {
+  id: 'effects',
+  title: 'This phone refused the equalizer',
+  body: 'Another app may be using the sound effects.',
+};
+
+export const STORE_UNREACHABLE = 'Store unreachable';

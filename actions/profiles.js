@@ -1,0 +1,79 @@
+import { visibleLevels } from '../rules/levels.js';
+import { allowances } from '../rules/premium.js';
+import { checkRecord, NAME_LIMIT, Profile } from '../rules/records.js';
+import { toIso } from '../rules/time.js';
+import { attemptEdit, withoutRecord, withRecord } from './edits.js';
+
+function unusedName(profiles, base) {
+  const names = new Set(profiles.map(({ name }) => name));
+  for (let number = 1; ; number++) {
+    const suffix = number === 1 ? '' : ` ${number}`;
+    const name =
+      [...base]
+        .slice(0, NAME_LIMIT - suffix.length)
+        .join('')
+        .trimEnd() + suffix;
+    if (!names.has(name)) return name;
+  }
+}
+
+export function createProfileActions({ phone, stores, wake }, { defaultLevels }) {
+  /** Creates a profile, or for a known id changes the fields given. */
+  const saveProfile = (fields) =>
+    attemptEdit(wake, (data, { now }) => {
+      const known = data.profiles.find(({ id }) => id === fields.id);
+      if (!known && !allowances(data, now).newProfile) return { needsPremium: true };
+      const sortIndex = (data.profiles.at(-1)?.sortIndex ?? -1) + 1;
+      const { record, errors } = checkRecord(Profile, {
+        ...known,
+        ...fields,
+        ...(!known && { id: fields.id ?? phone.newId(), sortIndex, createdAt: toIso(now) }),
+        updatedAt: toIso(now),
+      });
+      return record ? { changes: { profiles: withRecord(data.profiles, record) } } : { errors };
+    });
+
+  /** The phone as a profile. What Do Not Disturb hides is filled in from the default levels. */
+  function currentSound() {
+    const audio = stores.audio.getState();
+    const levels = visibleLevels(audio, defaultLevels());
+    if (audio.dnd === 'off') return { levels, ringerMode: audio.ringer, dndMode: 'unchanged' };
+    const bySilent = stores.ledger.getState().ringerDnd.includes(audio.dnd);
+    return {
+      levels,
+      ringerMode: bySilent ? 'silent' : 'normal',
+      dndMode: bySilent ? 'unchanged' : audio.dnd,
+    };
+  }
+
+  const nameLike = (base) => unusedName(stores.profiles.getState(), base);
+  const editProfiles = (change) =>
+    wake({ edit: (data) => ({ ...data, profiles: change(data.profiles) }) });
+
+  function reorderProfiles(ids) {
+    const places = new Map(ids.map((id, place) => [id, place]));
+    const place = ({ id }) => places.get(id) ?? ids.length;
+    return editProfiles((profiles) =>
+      [...profiles]
+        .sort((a, b) => place(a) - place(b))
+        .map((profile, sortIndex) =>
+          profile.sortIndex === sortIndex ? profile : { ...profile, sortIndex },
+        ),
+    );
+  }
+
+  return {
+    saveProfile,
+    currentSound,
+    saveCurrentAsProfile: () => saveProfile({ name: nameLike('My profile'), ...currentSound() }),
+    duplicateProfile: (profile) =>
+      saveProfile({
+        ...profile,
+        id: phone.newId(),
+        name: nameLike(profile.name),
+        isFavourite: false,
+      }),
+    deleteProfile: (id) => editProfiles((profiles) => withoutRecord(profiles, id)),
+    reorderProfiles,
+  };
+}

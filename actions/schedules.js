@@ -1,0 +1,33 @@
+import { createCatalogue } from '../rules/controls.js';
+import { allowances } from '../rules/premium.js';
+import { restartRule } from '../rules/runResults.js';
+import { runsAhead } from '../rules/runs.js';
+import { checkSchedule } from '../rules/scheduleDraft.js';
+import { attemptEdit, withoutRecord, withRecord } from './edits.js';
+
+const isOnlyASwitch = (fields) =>
+  Object.keys(fields).every((key) => key === 'id' || key === 'enabled');
+
+export function createScheduleActions({ phone, wake }) {
+  /** Creates a rule, or for a known id changes the fields given. */
+  const saveSchedule = (fields) =>
+    attemptEdit(wake, (data, moment) => {
+      const known = data.schedules.find(({ id }) => id === fields.id);
+      const draft = { ...known, ...fields, id: fields.id ?? phone.newId() };
+      const mayBeCustom = isOnlyASwitch(fields) || allowances(data, moment.now).customSchedules;
+      if (draft.repeat === 'custom' && !mayBeCustom) return { needsPremium: true };
+
+      const switchedBackOn = known && !known.enabled && draft.enabled && draft.repeat === 'once';
+      if (switchedBackOn && !runsAhead(draft, moment.now, moment.zone, 1).length) draft.dates = [];
+
+      const { record, errors } = checkSchedule(draft, createCatalogue(data), moment);
+      if (!record) return { errors };
+      const runs = restartRule(data.runs, record.id);
+      return { changes: { schedules: withRecord(data.schedules, record), runs } };
+    });
+
+  const deleteSchedule = (id) =>
+    wake({ edit: (data) => ({ ...data, schedules: withoutRecord(data.schedules, id) }) });
+
+  return { saveSchedule, deleteSchedule };
+}

@@ -1,0 +1,58 @@
+import { CHANGE_NOTIFICATION } from '../../device/notifier.js';
+import { createCatalogue } from '../../rules/controls.js';
+import { ruleName } from '../../rules/scheduleText.js';
+import { createTimeText } from '../../rules/timeText.js';
+import { audioSummary, SOURCE_NAMES } from '../../rules/volumeText.js';
+import {
+  NO_POLICY_ACCESS,
+  RING_BLOCKED,
+  TOTAL_SILENCE,
+  USERS_DND,
+  WRITE_IGNORED,
+} from '../messages.js';
+
+const MISSED_NOTIFICATION = 'missed';
+export const APPLY_MISSED = 'applyMissed';
+
+function messageFor({ control, write, cause }) {
+  if (cause === 'noAccess') return NO_POLICY_ACCESS;
+  if (cause === 'ignored') return WRITE_IGNORED;
+  // A schedule that waits for the user's own Do Not Disturb says so on its row, and does not nag.
+  if (cause !== 'usersDnd' || write.kind !== 'user') return null;
+  return { dnd: USERS_DND, ringer: RING_BLOCKED }[control] ?? TOTAL_SILENCE;
+}
+
+/** Tells the user what a wake did, missed or could not do. */
+export function createAnnouncer({ phone, database, reader, tell }) {
+  const { notifier } = phone;
+
+  async function reportProblems(outcomes) {
+    const news = outcomes.filter(({ write, cause }) => cause && cause !== write.blockedBy);
+    for (const message of new Set(news.map(messageFor))) if (message) await tell(message);
+  }
+
+  async function offerMissedRun(before, after, moment) {
+    const { missed } = after.runs;
+    if (missed === before.runs.missed) return;
+    if (!missed) return notifier.cancel(MISSED_NOTIFICATION);
+    const rule = after.schedules.find(({ id }) => id === missed.ruleId);
+    await notifier.show(
+      MISSED_NOTIFICATION,
+      `Missed: ${ruleName(rule, createCatalogue(after))}`,
+      `It was due ${createTimeText(moment).dayAndTime(missed.at)}.`,
+      [{ id: APPLY_MISSED, title: 'Apply now' }],
+    );
+  }
+
+  async function noticeChange(before) {
+    const { changeLog, settings, profiles } = database.read();
+    const [change] = changeLog;
+    if (change?.id === before.changeLog[0]?.id) return;
+    if (!settings.notifyOnChange || phone.system.isInFront()) return;
+    const profile = profiles.find(({ id }) => id === change.profileId);
+    const title = `${profile ? `${profile.name} applied` : 'Volume changed'} ${SOURCE_NAMES[change.source]}`;
+    await notifier.show(CHANGE_NOTIFICATION, title, audioSummary(await reader.readAudio()));
+  }
+
+  return { reportProblems, offerMissedRun, noticeChange };
+}

@@ -1,0 +1,45 @@
+export const MAX_BASS_BOOST = 1000;
+export const MAX_VOLUME_BOOST = 1000;
+
+const builtIn = (id, name, bandGains, bassBoost = 0) => ({
+  id,
+  name,
+  builtIn: true,
+  bandGains,
+  bassBoost,
+  virtualGain: 0,
+});
+
+// Curves in millibels from the lowest band to the highest, fitted to the phone by `fitGains`.
+export const BUILT_IN_PRESETS = [
+  builtIn('flat', 'Flat', [0, 0, 0, 0, 0]),
+  builtIn('bass', 'Bass', [600, 400, 0, 0, 0], 500),
+  builtIn('vocal', 'Vocal', [-300, 0, 500, 400, -100]),
+  builtIn('treble', 'Treble', [0, 0, 0, 400, 600]),
+  builtIn('rock', 'Rock', [500, 200, -100, 300, 500]),
+  builtIn('classical', 'Classical', [400, 200, -200, 200, 300]),
+];
+
+export function findPreset(savedPresets, id) {
+  const isIt = (preset) => preset.id === id;
+  return id === null ? undefined : (savedPresets.find(isIt) ?? BUILT_IN_PRESETS.find(isIt));
+}
+
+/** A sound is what the equalizer plays: a preset, or with a null `presetId` the user's own. */
+export const soundOf = ({ id, bandGains, bassBoost, virtualGain }) => ({
+  presetId: id,
+  bandGains,
+  bassBoost,
+  virtualGain,
+});
+
+/** Stretches a curve over the phone's bands and keeps it inside their range. */
+export function fitGains(gains, { frequencies, minGain, maxGain }) {
+  return frequencies.map((_, band) => {
+    const share = frequencies.length > 1 ? band / (frequencies.length - 1) : 0.5;
+    const position = share * (gains.length - 1);
+    const below = gains[Math.floor(position)];
+    const gain = below + (gains[Math.ceil(position)] - below) * (position % 1);
+    return Math.min(maxGain, Math.max(minGain, Math.round(gain)));
+  });
+}

@@ -1,0 +1,60 @@
+import { ringerValue } from './controls.js';
+import { dndHides } from './dnd.js';
+
+export const STREAMS = ['media', 'ring', 'notification', 'alarm', 'call'];
+export const RINGER_MODES = ['normal', 'vibrate', 'silent'];
+
+export const byStream = (valueOf) =>
+  Object.fromEntries(STREAMS.map((stream) => [stream, valueOf(stream)]));
+
+export const clampLevel = (level, { min, max }) => Math.min(max, Math.max(min, level));
+
+/** The loudest stream's share of its range above its minimum, from 0 to 1. */
+export function masterShare(levels, ranges) {
+  const share = (stream) => {
+    const { min, max } = ranges[stream];
+    return Math.max(0, levels[stream] - min) / (max - min || 1);
+  };
+  return Math.max(...STREAMS.map(share));
+}
+
+/** The levels for a master slider that was grabbed at `startLevels` and is now at `share`. */
+export function scaleLevels(startLevels, share, defaultLevels, ranges) {
+  const startShare = masterShare(startLevels, ranges);
+  return byStream((stream) => {
+    const level = startShare ? startLevels[stream] / startShare : defaultLevels[stream];
+    return clampLevel(Math.round(level * share), ranges[stream]);
+  });
+}
+
+/** A level from a phone with another maximum. What was audible stays audible. */
+export function rescaleLevel(level, fromMax, toMax) {
+  return level === 0 ? 0 : Math.max(1, Math.round((level * toMax) / fromMax));
+}
+
+/** The phone's levels, with `fallback` for those that Do Not Disturb makes read 0. */
+export const visibleLevels = ({ levels, dnd }, fallback) =>
+  byStream((stream) => (dndHides(dnd, stream) ? fallback : levels)[stream]);
+
+/** The levels found at first launch. One that is hidden then gets a middling, audible value. */
+export function firstDefaults(audio, ranges) {
+  const middling = byStream((stream) => Math.ceil((ranges[stream].max * 2) / 3));
+  const levels = visibleLevels(audio, middling);
+  if (audio.ringer === 'normal') return levels;
+  return { ...levels, ring: middling.ring, notification: middling.notification };
+}
+
+/** Whether the phone, as far as it can be read, is as the profile would leave it. */
+export function matchesProfile(profile, { levels, ringer, dnd }, ranges) {
+  const same = (stream) =>
+    dndHides(dnd, stream) || levels[stream] === clampLevel(profile.levels[stream], ranges[stream]);
+  if (!['media', 'alarm', 'call'].every(same)) return false;
+
+  const { mode } = ringerValue(profile.ringerMode, profile.levels);
+  const dndOpen = profile.dndMode === 'unchanged';
+  // Silent turns Do Not Disturb on by itself on some phones.
+  if (dnd !== 'off') return dndOpen || profile.dndMode === dnd || mode === 'silent';
+  if (ringer !== mode || !(dndOpen || profile.dndMode === 'off')) return false;
+  const linked = levels.notification === levels.ring;
+  return mode !== 'normal' || (same('ring') && (same('notification') || linked));
+}

@@ -1,0 +1,26 @@
+import { createStore } from 'zustand/vanilla';
+
+/** What the screens show that is read from the phone, or lasts only as long as the process. */
+export function createLiveStores() {
+  return {
+    /** Null until first read: `{ ranges, levels, ringer, dnd }`. */
+    audio: createStore(() => null),
+    /** What Android allows the app, and whether the phone is online. */
+    access: createStore(() => ({
+      policy: true,
+      exactAlarms: true,
+      notifications: true,
+      overlay: true,
+      hibernates: false,
+      online: false,
+    })),
+    /** The clock as of the last wake: `{ now, bootAt, zone, is24Hour }`. */
+    moment: createStore(() => null),
+    /** `loaded` is false while storage has not been read, and the stores hold defaults. */
+    status: createStore(() => ({ loaded: false, outlook: null, effectsRefused: false })),
+    /** Dialogs wait their turn; a snackbar replaces the one before. */
+    messages: createStore(() => ({ dialogs: [], snackbar: null })),
+    /** The interstitial on screen, or null. */
+    interstitial: createStore(() => null),
+  };
+}
