@@ -1,9 +1,7 @@
-import { BUILT_IN_PRESETS, findPreset, MAX_VOLUME_BOOST, soundOf } from '../rules/equalizer.js';
+import { findPreset, FLAT_SOUND, MAX_VOLUME_BOOST, soundOf } from '../rules/equalizer.js';
 import { allowances } from '../rules/premium.js';
 import { checkRecord, EqPreset } from '../rules/records.js';
 import { attemptEdit, withoutRecord } from './edits.js';
-
-const FLAT = soundOf(BUILT_IN_PRESETS[0]);
 
 export function createEqualizerActions({ phone, wake }) {
   const withPremium = (attempt) =>
@@ -22,13 +20,13 @@ export function createEqualizerActions({ phone, wake }) {
 
   const adjustSound = (fields) =>
     changeEqualizer(({ equalizer }) => {
-      const sound = { ...(equalizer.sound ?? FLAT), ...fields, presetId: null };
+      const sound = { ...(equalizer.sound ?? FLAT_SOUND), ...fields, presetId: null };
       return { sound: { ...sound, virtualGain: Math.min(MAX_VOLUME_BOOST, sound.virtualGain) } };
     });
 
   const savePreset = (name) =>
     withPremium(({ equalizer, eqPresets }) => {
-      const fields = { ...(equalizer.sound ?? FLAT), id: phone.newId(), name };
+      const fields = { ...(equalizer.sound ?? FLAT_SOUND), id: phone.newId(), name };
       const { record, errors } = checkRecord(EqPreset, fields);
       if (!record) return { errors };
       const sound = soundOf(record);

@@ -9,7 +9,7 @@ export const NO_POLICY_ACCESS = {
 };
 
 export const RING_BLOCKED = { title: 'Turn off Do Not Disturb to change ringtone' };
-export const TOTAL_SILENCE = { title: 'Turn off total silence to change media and alarm volume' };
+export const STREAM_BLOCKED = { title: 'Turn off Do Not Disturb to change media and alarm volume' };
 export const NOTIFICATION_MUTED = { title: 'Turn up the ringtone to hear notifications' };
 
 export const USERS_DND = {
@@ -67,5 +67,3 @@ export const EFFECTS_REFUSED = {
   title: 'This phone refused the equalizer',
   body: 'Another app may be using the sound effects.',
 };
-
-export const STORE_UNREACHABLE = 'Store unreachable';

@@ -40,7 +40,7 @@ export function createPhoneReader({ phone, stores }) {
       ranges: await readRanges(),
       levels: await readEach(audio.get),
       ringer: await audio.getRinger(),
-      dnd: await audio.getDnd(),
+      ...(await audio.getDnd()),
     };
     stores.audio.setState(reading);
     return reading;

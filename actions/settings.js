@@ -1,8 +1,13 @@
 import { config } from '../device/config.js';
 import { allowances } from '../rules/premium.js';
 
+// Play makes every publisher give a contact address, and shows it on this page.
+const STORE_PAGE = `https://play.google.com/store/apps/details?id=${config.packageName}`;
+const SUBSCRIPTIONS_PAGE = 'https://play.google.com/store/account/subscriptions';
+
 export function createSettingsActions({ phone, database, stores, wake, tell }) {
   const { system } = phone;
+  let askedForNotifications = false;
 
   const changeSettings = (fields) =>
     wake({ edit: (data) => ({ ...data, settings: { ...data.settings, ...fields } }) });
@@ -27,14 +32,22 @@ export function createSettingsActions({ phone, database, stores, wake, tell }) {
     if (gestureEnabled && !stores.access.getState().overlay) await openPage('overlay');
   }
 
-  /** Android asks at most twice, so after a refusal its settings page is the only way. */
-  async function allowNotifications({ orOpenSettings }) {
+  /** Android stops asking after two refusals, so from a second try on, its settings page opens. */
+  async function allowNotifications() {
     const granted = await phone.notifier.requestPermission();
-    if (!granted && orOpenSettings) await openPage('appInfo');
+    if (!granted && askedForNotifications) await openPage('appInfo');
+    askedForNotifications = true;
     await wake();
   }
 
-  function emailSupport() {
+  /** Even a user who skips is asked once about notifications: without them problems go unseen. */
+  async function finishOnboarding() {
+    if (!askedForNotifications) await allowNotifications();
+    await changeSettings({ onboarded: true });
+  }
+
+  function contactSupport() {
+    if (!config.supportEmail) return openUrl(STORE_PAGE);
     const { prioritySupport } = allowances(database.read(), phone.clock.now());
     const subject = `${prioritySupport ? '[Priority] ' : ''}Volume Profile Manager`;
     return openUrl(`mailto:${config.supportEmail}?subject=${encodeURIComponent(subject)}`);
@@ -47,7 +60,9 @@ export function createSettingsActions({ phone, database, stores, wake, tell }) {
     setGesturesEnabled,
     allowNotifications,
     openPage,
-    emailSupport: config.supportEmail && emailSupport,
+    finishOnboarding,
+    contactSupport,
+    manageSubscription: () => openUrl(SUBSCRIPTIONS_PAGE),
     openPrivacyPage: config.privacyUrl && (() => openUrl(config.privacyUrl)),
     feelTap: () => stores.settings.getState().haptics && system.vibrate(),
   };

@@ -1,7 +1,6 @@
 import { AudioError } from '../device/audioControl.js';
-import { dndHides } from '../rules/dnd.js';
 import { clampLevel, firstDefaults, scaleLevels, STREAMS } from '../rules/levels.js';
-import { NO_POLICY_ACCESS, NOTIFICATION_MUTED, RING_BLOCKED, TOTAL_SILENCE } from './messages.js';
+import { NO_POLICY_ACCESS, NOTIFICATION_MUTED, RING_BLOCKED, STREAM_BLOCKED } from './messages.js';
 import { writeLevel } from './wake/controlWriters.js';
 
 const TONE_INTERVAL = 200;
@@ -28,7 +27,7 @@ export function createVolumeActions({ phone, stores, reader, queue, tell }) {
 
   function explain(refusal, stream) {
     if (refusal === AudioError.noPolicyAccess) return NO_POLICY_ACCESS;
-    return dndHides('priority', stream) ? RING_BLOCKED : TOTAL_SILENCE;
+    return stream === 'ring' || stream === 'notification' ? RING_BLOCKED : STREAM_BLOCKED;
   }
 
   async function write({ levels, toneStream }) {

@@ -47,6 +47,9 @@ export function createCatalogue({ profiles, eqPresets }) {
   return { profile, valuesOfProfile, valuesOfRule, lacksProfile };
 }
 
+export const needsPolicyAccess = ({ ringer, dnd = 'off' }) =>
+  ringer?.mode === 'silent' || dnd !== 'off';
+
 export function profileIdsOf(rule) {
   const ids = rule.action === 'applyProfile' ? [rule.profileId] : [];
   if (rule.endMinute !== null && rule.revertProfileId !== null) ids.push(rule.revertProfileId);

@@ -9,6 +9,10 @@ export const strictness = (mode) => DND_MODES.indexOf(mode);
 /** The strictest mode that the app's own Do Not Disturb may be in. */
 export const ownDndOf = (ledger) => DND_MODES.findLast((mode) => ledger.ownDnd.includes(mode));
 
+export function mayBeIn(draft, mode) {
+  draft.ownDnd = [...new Set([...draft.ownDnd, mode])];
+}
+
 /**
  * Rules out what a fresh reading contradicts. One shared switch is the app's only if it reads as
  * the app left it; with a rule for each app, the strictest one is what reads.
@@ -24,8 +28,11 @@ export function narrowDnd(draft, { dnd, sharedDnd }) {
 export const isUsersDnd = (ledger, dnd) =>
   dnd !== 'off' && !ledger.ownDnd.includes(dnd) && !ledger.ringerDnd.includes(dnd);
 
-/** Whether this mode hides a stream's level, or the ringer's mode, and blocks writes to it. */
-export function dndHides(dnd, name) {
-  if (name === 'media' || name === 'alarm') return dnd === 'total';
+/**
+ * Whether Do Not Disturb, as read, hides a stream's level or the ringer's mode and blocks writes to
+ * it. `priorityMutes` are the streams that the user has told Android to mute in priority mode.
+ */
+export function dndHides({ dnd, priorityMutes }, name) {
+  if (name === 'media' || name === 'alarm') return dnd === 'total' || priorityMutes.includes(name);
   return dnd !== 'off' && (name === 'ringer' || name === 'ring' || name === 'notification');
 }

@@ -11,7 +11,7 @@ const builtIn = (id, name, bandGains, bassBoost = 0) => ({
 });
 
 // Curves in millibels from the lowest band to the highest, fitted to the phone by `fitGains`.
-export const BUILT_IN_PRESETS = [
+const BUILT_IN_PRESETS = [
   builtIn('flat', 'Flat', [0, 0, 0, 0, 0]),
   builtIn('bass', 'Bass', [600, 400, 0, 0, 0], 500),
   builtIn('vocal', 'Vocal', [-300, 0, 500, 400, -100]),
@@ -20,10 +20,14 @@ export const BUILT_IN_PRESETS = [
   builtIn('classical', 'Classical', [400, 200, -200, 200, 300]),
 ];
 
-export function findPreset(savedPresets, id) {
-  const isIt = (preset) => preset.id === id;
-  return id === null ? undefined : (savedPresets.find(isIt) ?? BUILT_IN_PRESETS.find(isIt));
+/** The built-in presets, then the user's. A saved one replaces a built-in one with its id. */
+export function allPresets(savedPresets) {
+  const byId = [...BUILT_IN_PRESETS, ...savedPresets].map((preset) => [preset.id, preset]);
+  return [...new Map(byId).values()];
 }
+
+export const findPreset = (savedPresets, id) =>
+  id === null ? undefined : allPresets(savedPresets).find((preset) => preset.id === id);
 
 /** A sound is what the equalizer plays: a preset, or with a null `presetId` the user's own. */
 export const soundOf = ({ id, bandGains, bassBoost, virtualGain }) => ({
@@ -32,6 +36,8 @@ export const soundOf = ({ id, bandGains, bassBoost, virtualGain }) => ({
   bassBoost,
   virtualGain,
 });
+
+export const FLAT_SOUND = soundOf(BUILT_IN_PRESETS[0]);
 
 /** Stretches a curve over the phone's bands and keeps it inside their range. */
 export function fitGains(gains, { frequencies, minGain, maxGain }) {

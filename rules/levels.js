@@ -33,8 +33,8 @@ export function rescaleLevel(level, fromMax, toMax) {
 }
 
 /** The phone's levels, with `fallback` for those that Do Not Disturb makes read 0. */
-export const visibleLevels = ({ levels, dnd }, fallback) =>
-  byStream((stream) => (dndHides(dnd, stream) ? fallback : levels)[stream]);
+export const visibleLevels = (audio, fallback) =>
+  byStream((stream) => (dndHides(audio, stream) ? fallback : audio.levels)[stream]);
 
 /** The levels found at first launch. One that is hidden then gets a middling, audible value. */
 export function firstDefaults(audio, ranges) {
@@ -45,9 +45,11 @@ export function firstDefaults(audio, ranges) {
 }
 
 /** Whether the phone, as far as it can be read, is as the profile would leave it. */
-export function matchesProfile(profile, { levels, ringer, dnd }, ranges) {
+export function matchesProfile(profile, audio) {
+  const { levels, ringer, dnd, ranges } = audio;
   const same = (stream) =>
-    dndHides(dnd, stream) || levels[stream] === clampLevel(profile.levels[stream], ranges[stream]);
+    dndHides(audio, stream) ||
+    levels[stream] === clampLevel(profile.levels[stream], ranges[stream]);
   if (!['media', 'alarm', 'call'].every(same)) return false;
 
   const { mode } = ringerValue(profile.ringerMode, profile.levels);

@@ -39,3 +39,9 @@ export function isDueForCheck(entitlement, now) {
   const trialIsOver = now >= (trialEnd(entitlement) ?? Infinity);
   return trialIsOver || now - Date.parse(entitlement.verifiedAt) >= DAY;
 }
+
+export function premiumStatus(entitlement, premium, timeText) {
+  if (!premium) return entitlement.productId && !entitlement.isPremium ? 'Payment pending' : 'Free';
+  const end = trialEnd(entitlement);
+  return end ? `Premium trial until ${timeText.dayAndTime(end)}` : 'Premium is active';
+}

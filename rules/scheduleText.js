@@ -16,6 +16,12 @@ export function actionText(rule, catalogue) {
   }
 }
 
+/** The action with its "then switch to" profile: "Work, then Home". */
+export function taskText(rule, catalogue) {
+  const then = rule.endMinute !== null && catalogue.profile(rule.revertProfileId);
+  return `${actionText(rule, catalogue)}${then ? `, then ${then.name}` : ''}`;
+}
+
 export const ruleName = (rule, catalogue) => rule.label || actionText(rule, catalogue);
 
 export function hoursText({ startMinute, endMinute }, timeText) {

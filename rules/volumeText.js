@@ -15,12 +15,11 @@ export const DND_NAMES = {
   alarms: 'Alarms only',
   total: 'Total silence',
 };
-export const SOURCE_NAMES = {
+const SOURCE_NAMES = {
   user: 'by you',
   schedule: 'by a schedule',
   tile: 'from the tile',
   gesture: 'by a swipe',
-  restore: 'from a backup',
 };
 
 const join = (parts) => parts.filter(Boolean).join(' · ');
@@ -41,9 +40,18 @@ export const profileSummary = ({ levels, ringerMode, dndMode }) =>
     dndMode !== 'unchanged' && dndText(dndMode),
   ]);
 
-export const audioSummary = ({ levels, ringer, dnd }) =>
-  join([
+export function audioSummary(audio) {
+  const { levels, ringer, dnd } = audio;
+  return join([
     dnd === 'off' ? ringerText(ringer, levels) : dndText(dnd),
-    !dndHides(dnd, 'media') && levelText('Media', levels.media),
-    !dndHides(dnd, 'alarm') && levelText('Alarm', levels.alarm),
+    !dndHides(audio, 'media') && levelText('Media', levels.media),
+    !dndHides(audio, 'alarm') && levelText('Alarm', levels.alarm),
   ]);
+}
+
+/** One entry of the change log, in words. */
+export function changeText({ source, profileId }, catalogue) {
+  if (source === 'restore') return 'Backup restored';
+  const name = profileId && (catalogue.profile(profileId)?.name ?? 'A deleted profile');
+  return `${name ? `${name} applied` : 'Sound changed'} ${SOURCE_NAMES[source]}`;
+}

@@ -2,11 +2,11 @@ import { CHANGE_NOTIFICATION } from '../../device/notifier.js';
 import { createCatalogue } from '../../rules/controls.js';
 import { ruleName } from '../../rules/scheduleText.js';
 import { createTimeText } from '../../rules/timeText.js';
-import { audioSummary, SOURCE_NAMES } from '../../rules/volumeText.js';
+import { audioSummary, changeText } from '../../rules/volumeText.js';
 import {
   NO_POLICY_ACCESS,
   RING_BLOCKED,
-  TOTAL_SILENCE,
+  STREAM_BLOCKED,
   USERS_DND,
   WRITE_IGNORED,
 } from '../messages.js';
@@ -19,7 +19,7 @@ function messageFor({ control, write, cause }) {
   if (cause === 'ignored') return WRITE_IGNORED;
   // A schedule that waits for the user's own Do Not Disturb says so on its row, and does not nag.
   if (cause !== 'usersDnd' || write.kind !== 'user') return null;
-  return { dnd: USERS_DND, ringer: RING_BLOCKED }[control] ?? TOTAL_SILENCE;
+  return { dnd: USERS_DND, ringer: RING_BLOCKED }[control] ?? STREAM_BLOCKED;
 }
 
 /** Tells the user what a wake did, missed or could not do. */
@@ -45,12 +45,12 @@ export function createAnnouncer({ phone, database, reader, tell }) {
   }
 
   async function noticeChange(before) {
-    const { changeLog, settings, profiles } = database.read();
+    const data = database.read();
+    const { changeLog, settings } = data;
     const [change] = changeLog;
     if (change?.id === before.changeLog[0]?.id) return;
     if (!settings.notifyOnChange || phone.system.isInFront()) return;
-    const profile = profiles.find(({ id }) => id === change.profileId);
-    const title = `${profile ? `${profile.name} applied` : 'Volume changed'} ${SOURCE_NAMES[change.source]}`;
+    const title = changeText(change, createCatalogue(data));
     await notifier.show(CHANGE_NOTIFICATION, title, audioSummary(await reader.readAudio()));
   }
 

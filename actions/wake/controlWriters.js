@@ -1,5 +1,5 @@
 import { AudioError } from '../../device/audioControl.js';
-import { isUsersDnd, narrowDnd, ownDndOf, strictness } from '../../rules/dnd.js';
+import { isUsersDnd, mayBeIn, narrowDnd, ownDndOf, strictness } from '../../rules/dnd.js';
 import { take } from '../../rules/ledger.js';
 import { clampLevel } from '../../rules/levels.js';
 import { readControl } from '../phoneReader.js';
@@ -23,7 +23,7 @@ export async function writeLevel(audio, stream, level, { force = false } = {}) {
 }
 
 export async function rereadDnd(job) {
-  job.dnd = await job.audio.getDnd();
+  Object.assign(job, await job.audio.getDnd());
   narrowDnd(job.ledger, job);
 }
 
@@ -93,7 +93,7 @@ async function enterSilent(job, write) {
     if (write.kind === 'user') return { cause: 'noAccess' };
     return vibrateInstead(job, 'noAccess', write.kind === 'return');
   }
-  job.dnd = await job.audio.getDnd();
+  Object.assign(job, await job.audio.getDnd());
   job.ledger.ringerDnd = job.ledger.ringerDnd.filter((mode) => mode === job.dnd);
   const after = await readControl(job.audio, 'ringer');
   if (after.mode !== 'silent') return ignored(write, after);
@@ -107,15 +107,13 @@ async function vibrateInstead(job, cause, retry) {
 export async function writeDnd(job, write) {
   const { ledger } = job;
   const mode = write.value;
-  narrowDnd(ledger, job);
-  const theirs = isUsersDnd(ledger, job.dnd);
   const stillOn = () =>
     mode === 'off' && write.kind !== 'return' && isUsersDnd(ledger, job.dnd)
       ? { cause: 'usersDnd' }
       : undefined;
 
   if (ledger.ownDnd.every((own) => own === mode)) return stillOn();
-  if (job.sharedDnd && theirs) return { cause: 'usersDnd', retry: true };
+  if (job.sharedDnd && isUsersDnd(ledger, job.dnd)) return { cause: 'usersDnd', retry: true };
   if (mode !== 'off' && !job.stored && mode !== job.ownDndBefore) {
     return { cause: 'storage', retry: true };
   }
@@ -123,9 +121,11 @@ export async function writeDnd(job, write) {
   const retry = write.kind === 'return' || strictness(mode) < strictness(ownDndOf(ledger));
   if (!job.hasAccess || (await job.audio.setDnd(mode))) return { cause: 'noAccess', retry };
 
-  ledger.ownDnd = [...new Set([...ledger.ownDnd, mode])];
+  mayBeIn(ledger, mode);
   await rereadDnd(job);
   if (job.sharedDnd ? job.dnd !== mode : strictness(job.dnd) < strictness(mode)) {
+    // It may only be late. The next wake, which its broadcast would bring, must know it as ours.
+    mayBeIn(ledger, mode);
     return { cause: 'ignored', retry };
   }
   // The same reading after "off" is the user's own mode, or an ignored write. Only time will tell.

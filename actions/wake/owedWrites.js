@@ -1,5 +1,12 @@
 import { PHONE_CONTROLS, SILENT, STREAM_CONTROLS } from '../../rules/controls.js';
-import { dndHides, isUsersDnd, narrowDnd, ownDndOf, RINGER_DND_MODES } from '../../rules/dnd.js';
+import {
+  dndHides,
+  isUsersDnd,
+  mayBeIn,
+  narrowDnd,
+  ownDndOf,
+  RINGER_DND_MODES,
+} from '../../rules/dnd.js';
 import { draftOf, lacksPrevious, owe } from '../../rules/ledger.js';
 import { readControl } from '../phoneReader.js';
 import { rereadDnd, writeDnd, writeRinger, writeStream } from './controlWriters.js';
@@ -12,7 +19,7 @@ export async function reviewLedger(audio, ledger, status) {
   const draft = draftOf(ledger);
   narrowDnd(draft, status);
   for (const [control, { stuckAt }] of Object.entries(draft.owed)) {
-    if (stuckAt === undefined || dndHides(status.dnd, control)) continue;
+    if (stuckAt === undefined || dndHides(status, control)) continue;
     const value = await readControl(audio, control);
     if (JSON.stringify(value) !== JSON.stringify(stuckAt)) delete draft.owed[control];
   }
@@ -46,8 +53,8 @@ export async function makeOwedWrites(ledger, { audio, ranges, status, stored, st
   for (const stream of STREAM_CONTROLS) await attempt(job, stream, writeStream);
   await attempt(job, 'ringer', writeRinger);
   await noteAlarmLevel(job);
+  narrowDnd(job.ledger, job);
   await attempt(job, 'dnd', writeDnd);
-  if (!job.ledger.owed.dnd) narrowDnd(job.ledger, job);
 
   return { outcomes: settle(job, writes), ledger: job.ledger, dnd: job.dnd };
 }
@@ -69,7 +76,9 @@ function mustLift(job) {
   const own = ownDndOf(job.ledger);
   if (own === 'off' || !job.hasAccess) return false;
   if (owed.dnd?.value === 'off' && liftUndoesSilent(job)) return true;
-  return Object.keys(owed).some((name) => dndHides(own, name) && !awaitsStorage(job, name));
+  return Object.keys(owed).some(
+    (name) => dndHides({ ...job, dnd: own }, name) && !awaitsStorage(job, name),
+  );
 }
 
 async function liftOwnDnd(job) {
@@ -77,7 +86,7 @@ async function liftOwnDnd(job) {
   const undoesSilent = liftUndoesSilent(job);
   if (!ledger.owed.dnd) owe(ledger, { dnd: ownDndOf(ledger) }, 'return');
   if (undoesSilent && !ledger.owed.ringer) owe(ledger, { ringer: SILENT }, 'return');
-  ledger.ownDnd = [...new Set([...ledger.ownDnd, 'off'])];
+  mayBeIn(ledger, 'off');
   await record(job, undoesSilent && lacksPrevious(ledger, 'ringer') ? { ringer: SILENT } : {});
   if (!mustLift(job)) return;
 
@@ -90,7 +99,7 @@ async function liftOwnDnd(job) {
 function obstacle(job, control) {
   const { ledger, dnd } = job;
   if (awaitsStorage(job, control)) return 'storage';
-  if (!dndHides(dnd, control)) return null;
+  if (!dndHides(job, control)) return null;
   const ownIsOn = ownDndOf(ledger) !== 'off' && (job.sharedDnd || !job.lifted);
   if (!ownIsOn) return control === 'ringer' && ledger.ringerDnd.includes(dnd) ? null : 'usersDnd';
   if (isUsersDnd(ledger, dnd)) return 'usersDnd';
@@ -111,8 +120,9 @@ async function recordIntentions(job) {
   if (silences && (await audio.getRinger()) !== 'silent') ledger.ringerDnd = RINGER_DND_MODES;
 
   const setsDnd = dnd && job.hasAccess && !(job.sharedDnd && isUsersDnd(ledger, job.dnd));
-  const ownDnd = setsDnd ? [...new Set([...ledger.ownDnd, dnd.value])] : ledger.ownDnd;
-  await record(job, readings, { ownDnd });
+  const aboutToBe = { ownDnd: ledger.ownDnd };
+  if (setsDnd) mayBeIn(aboutToBe, dnd.value);
+  await record(job, readings, aboutToBe);
 }
 
 async function record(job, readings, aboutToBe = {}) {
@@ -130,10 +140,11 @@ async function attempt(job, control, writeControl) {
 }
 
 /** Each span remembers the alarm level, so that its end can tell if it was set by hand since. */
-async function noteAlarmLevel({ ledger, audio, dnd, failed }) {
+async function noteAlarmLevel(job) {
+  const { ledger, audio, failed } = job;
   const rewritten = ledger.owed.alarm && !failed.has('alarm');
   const isDue = (span) => rewritten || span.alarmSeen === null;
-  if (dndHides(dnd, 'alarm') || !ledger.spans.some(isDue)) return;
+  if (dndHides(job, 'alarm') || !ledger.spans.some(isDue)) return;
   const alarmSeen = await audio.get('alarm');
   ledger.spans = ledger.spans.map((span) => (isDue(span) ? { ...span, alarmSeen } : span));
 }

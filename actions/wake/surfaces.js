@@ -12,12 +12,15 @@ export const RESUME = { id: 'resume', title: 'Resume' };
 /** Sensitivity 1 to 10 as the finger's travel for one volume step: 60 dp down to 6. */
 const dpPerStep = (sensitivity) => 66 - 6 * sensitivity;
 
-/** Calls `send` only with a value that differs from the last one it accepted in this process. */
+/**
+ * Calls `send` only with a value that differs from the one in force, and resolves to whether any is.
+ * `send` resolves to a refusal, if there was one, which leaves nothing in force.
+ */
 function whenChanged(send) {
   let sent = 'null';
   return async (value) => {
     const text = JSON.stringify(value);
-    if (text !== sent && !(await send(value))) sent = text;
+    if (text !== sent) sent = (await send(value)) ? 'null' : text;
     return sent !== 'null';
   };
 }
@@ -70,8 +73,8 @@ export function createSurfaces({ phone, database, stores, tell }) {
     stores.status.setState({ outlook });
 
     const allowed = allowances(data, moment.now);
-    const { sound } = data.equalizer;
-    const boost = allowed.volumeBoost ? sound?.virtualGain : 0;
+    const { sound, boostWarned } = data.equalizer;
+    const boost = allowed.volumeBoost && boostWarned ? sound?.virtualGain : 0;
     const soundIsOn = await sendSound(
       sound && allowed.equalizer ? { ...sound, virtualGain: boost } : null,
     );

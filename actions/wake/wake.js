@@ -43,7 +43,7 @@ export function createWake(context) {
 
   async function decide({ edit, unsavedIsFine }, moment, status) {
     const ledger = await reviewLedger(audio, database.read().ledger, status);
-    const canReadAlarm = ledger.spans.length > 0 && !dndHides(status.dnd, 'alarm');
+    const canReadAlarm = ledger.spans.length > 0 && !dndHides(status, 'alarm');
     const withAlarm = { ...moment, alarmLevel: canReadAlarm ? await audio.get('alarm') : null };
     const caughtUp = step({ ...database.read(), ledger }, withAlarm);
     if (!edit) return caughtUp;
@@ -86,7 +86,7 @@ export function createWake(context) {
       at: moment.now + Math.min(HOUR, MINUTE * 2 ** failedWakes),
     });
 
-    const status = { dnd: await audio.getDnd(), sharedDnd: audio.hasSharedDnd() };
+    const status = { ...(await audio.getDnd()), sharedDnd: audio.hasSharedDnd() };
     // The app's own changes of Do Not Disturb are broadcast too.
     if (request.reason === 'dnd' && status.dnd === dndBefore) return finish(status);
     status.hasAccess = await audio.hasPolicyAccess();

@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { EFFECTS_REFUSED } from '../../actions/messages.js';
+import { useActions, useAllowances, useData } from '../../components/appContext.js';
+import { Dialog } from '../../components/Dialog.jsx';
+import { Label } from '../../components/Label.jsx';
+import { LevelSlider } from '../../components/LevelSlider.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { Panel } from '../../components/Panel.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { Section } from '../../components/Section.jsx';
+import { FLAT_SOUND, MAX_BASS_BOOST, MAX_VOLUME_BOOST } from '../../rules/equalizer.js';
+import { Bands } from './Bands.jsx';
+import { Presets } from './Presets.jsx';
+
+export function EqualizerScreen({ navigation }) {
+  const { sound, boostWarned } = useData('equalizer');
+  const refused = useData('status', (status) => status.effectsRefused);
+  const allowed = useAllowances().equalizer;
+  const { getEqualizerBands, adjustSound, acceptBoostWarning } = useActions();
+  // Undefined until the phone has answered, and null if it has no equalizer to give.
+  const [bands, setBands] = useState();
+  const { bandGains, bassBoost, virtualGain } = sound ?? FLAT_SOUND;
+
+  useEffect(() => {
+    getEqualizerBands().then(setBands);
+  }, [getEqualizerBands]);
+
+  useEffect(() => {
+    if (!allowed) navigation.replace('Paywall');
+  }, [allowed, navigation]);
+
+  return (
+    <Screen title="Equalizer">
+      {(refused || bands === null) && (
+        <Notice text={`${EFFECTS_REFUSED.title}. ${EFFECTS_REFUSED.body}`} />
+      )}
+      <Presets sound={sound} />
+      {bands && (
+        <Section title="Bands, in dB">
+          <Bands
+            bands={bands}
+            gains={bandGains}
+            onChange={(gains) => adjustSound({ bandGains: gains })}
+          />
+          <Label variant="detail">
+            On some phones the equalizer shapes ringtones and alarms too.
+          </Label>
+        </Section>
+      )}
+      <Section title="Boost">
+        <Panel className="px-4 py-2">
+          <LevelSlider
+            name="Bass boost"
+            value={bassBoost}
+            min={0}
+            max={MAX_BASS_BOOST}
+            step={50}
+            describe={(value) => `${value / 10}%`}
+            onRelease={(value) => adjustSound({ bassBoost: value })}
+          />
+          <LevelSlider
+            name="Volume boost"
+            value={virtualGain}
+            min={0}
+            max={MAX_VOLUME_BOOST}
+            step={100}
+            describe={(value) => `+${value / 100} dB`}
+            onRelease={(value) => adjustSound({ virtualGain: value })}
+          />
+        </Panel>
+      </Section>
+      {virtualGain > 0 && !boostWarned && (
+        <Dialog
+          title="Protect your hearing"
+          body="Volume boost goes beyond the phone’s own maximum. Loud sound can damage your hearing and your speakers. Start low."
+          confirm={{ title: 'Use boost', onPress: acceptBoostWarning }}
+          onClose={() => adjustSound({ virtualGain: 0 })}
+        />
+      )}
+    </Screen>
+  );
+}

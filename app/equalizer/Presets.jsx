@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useActions, useData } from '../../components/appContext.js';
+import { Button } from '../../components/Button.jsx';
+import { Dialog } from '../../components/Dialog.jsx';
+import { NameDialog } from '../../components/NameDialog.jsx';
+import { Pills } from '../../components/Pills.jsx';
+import { Section } from '../../components/Section.jsx';
+import { allPresets } from '../../rules/equalizer.js';
+
+export function Presets({ sound }) {
+  const presets = allPresets(useData('eqPresets'));
+  const { choosePreset, savePreset, deletePreset } = useActions();
+  const [dialog, setDialog] = useState(null);
+  const closeDialog = () => setDialog(null);
+  const current = presets.find(({ id }) => id === sound?.presetId);
+  const options = [
+    { value: null, title: 'Off' },
+    ...presets.map(({ id, name }) => ({ value: id, title: name })),
+  ];
+
+  function confirmDelete() {
+    closeDialog();
+    deletePreset(current.id);
+  }
+
+  return (
+    <Section title="Preset">
+      <Pills
+        label="Preset"
+        options={options}
+        chosen={sound ? current?.id : null}
+        onChoose={choosePreset}
+      />
+      {sound && !current && (
+        <Button kind="outlined" title="Save as a preset" onPress={() => setDialog('save')} />
+      )}
+      {current && !current.builtIn && (
+        <Button kind="danger" title="Delete this preset" onPress={() => setDialog('delete')} />
+      )}
+      {dialog === 'save' && (
+        <NameDialog title="Save preset" onSave={savePreset} onClose={closeDialog} />
+      )}
+      {dialog === 'delete' && current && (
+        <Dialog
+          title={`Delete ${current.name}?`}
+          body="Profiles that use it will leave the equalizer as it is."
+          confirm={{ title: 'Delete', kind: 'danger', onPress: confirmDelete }}
+          onClose={closeDialog}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { View } from 'react-native';
+import { useActions } from '../../components/appContext.js';
+import { Button } from '../../components/Button.jsx';
+import { EqualizerRow } from '../../components/EqualizerRow.jsx';
+import { Panel } from '../../components/Panel.jsx';
+import { PermissionNotice } from '../../components/PermissionNotice.jsx';
+import { PERMISSIONS } from '../../components/permissions.js';
+import { Screen } from '../../components/Screen.jsx';
+import { STREAMS } from '../../rules/levels.js';
+import { AdBanner } from './AdBanner.jsx';
+import { DndSection } from './DndSection.jsx';
+import { MasterSlider } from './MasterSlider.jsx';
+import { ProfileChip } from './ProfileChip.jsx';
+import { StreamSlider } from './StreamSlider.jsx';
+
+export function HomeScreen() {
+  const { restoreDefaults } = useActions();
+  return (
+    <Screen title="Volume" isTab>
+      <PermissionNotice permission={PERMISSIONS.policy} />
+      <View className="gap-2">
+        <View className="flex-row flex-wrap items-center justify-between">
+          <ProfileChip />
+          <Button kind="text" icon={RotateCcw} title="Restore defaults" onPress={restoreDefaults} />
+        </View>
+        <Panel className="py-2 pr-4">
+          <MasterSlider />
+        </Panel>
+        <Panel className="py-2 pr-4">
+          {STREAMS.map((stream) => (
+            <StreamSlider key={stream} stream={stream} />
+          ))}
+        </Panel>
+      </View>
+      <AdBanner />
+      <DndSection />
+      <Panel>
+        <EqualizerRow />
+      </Panel>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { useActions, useData } from '../../components/appContext.js';
+import { Icon } from '../../components/Icon.jsx';
+import { LevelSlider } from '../../components/LevelSlider.jsx';
+import { masterShare } from '../../rules/levels.js';
+
+export function MasterSlider() {
+  const percent = useData('audio', ({ levels, ranges }) =>
+    Math.round(masterShare(levels, ranges) * 100),
+  );
+  const { grabMaster } = useActions();
+  const moveTo = useRef(null);
+  return (
+    <LevelSlider
+      name="Master"
+      value={percent}
+      min={0}
+      max={100}
+      describe={(value) => `${value}%`}
+      leading={
+        <View className="w-12 items-center">
+          <Icon of={Volume2} />
+        </View>
+      }
+      onGrab={() => (moveTo.current = grabMaster())}
+      onMove={(value) => moveTo.current(value / 100)}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import Layers from 'lucide-react-native/icons/layers';
+import { useData } from '../../components/appContext.js';
+import { Icon } from '../../components/Icon.jsx';
+import { Label } from '../../components/Label.jsx';
+import { iconOf } from '../../components/profileIcons.js';
+import { Touchable } from '../../components/Touchable.jsx';
+import { matchesProfile } from '../../rules/levels.js';
+
+export function ProfileChip() {
+  const navigation = useNavigation();
+  const activeId = useData('settings', (settings) => settings.activeProfileId);
+  const profile = useData('profiles', (profiles) => profiles.find(({ id }) => id === activeId));
+  const changed = useData('audio', (audio) => profile && !matchesProfile(profile, audio));
+  const text = profile ? `${profile.name}${changed ? ' (changed)' : ''}` : 'No profile';
+  return (
+    <Touchable
+      aria-label={`Active profile: ${text}`}
+      hitSlop={2}
+      onPress={() => navigation.navigate('Profiles')}
+      className="min-h-11 max-w-full flex-row items-center gap-2 rounded-20 bg-card px-4 py-1"
+    >
+      <Icon of={profile ? iconOf(profile) : Layers} size={18} />
+      <Label variant="button" className="shrink">
+        {text}
+      </Label>
+    </Touchable>
+  );
+}

@@ -1,0 +1,35 @@
+import { useActions, useData } from '../../components/appContext.js';
+import { IconButton } from '../../components/IconButton.jsx';
+import { LevelSlider } from '../../components/LevelSlider.jsx';
+import { STREAM_ICONS } from '../../components/streamIcons.js';
+import { STREAM_NAMES } from '../../rules/volumeText.js';
+
+export function StreamSlider({ stream }) {
+  const level = useData('audio', (audio) => audio.levels[stream]);
+  const range = useData('audio', (audio) => audio.ranges[stream]);
+  const { setLevel, toggleMute, feelTap } = useActions();
+  const name = STREAM_NAMES[stream];
+  const muted = level <= range.min;
+
+  function pressMute() {
+    feelTap();
+    toggleMute(stream);
+  }
+
+  return (
+    <LevelSlider
+      name={name}
+      value={level}
+      {...range}
+      leading={
+        <IconButton
+          icon={STREAM_ICONS[stream][muted ? 'muted' : 'on']}
+          tone={muted ? 'secondary' : 'accent'}
+          label={`${muted ? 'Unmute' : 'Mute'} ${name}`}
+          onPress={pressMute}
+        />
+      }
+      onMove={(value) => setLevel(stream, value)}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { View } from 'react-native';
+import { useActions, useData } from '../../components/appContext.js';
+import { Button } from '../../components/Button.jsx';
+import { Icon } from '../../components/Icon.jsx';
+import { Label } from '../../components/Label.jsx';
+import { Panel } from '../../components/Panel.jsx';
+import { PERMISSIONS } from '../../components/permissions.js';
+import { Row } from '../../components/Row.jsx';
+import { Screen } from '../../components/Screen.jsx';
+
+const ASKED = [PERMISSIONS.notifications, PERMISSIONS.policy, PERMISSIONS.exactAlarms];
+
+export function OnboardingScreen() {
+  const actions = useActions();
+  const access = useData('access');
+  const allGranted = ASKED.every(({ isGranted }) => isGranted(access));
+
+  return (
+    <Screen title="Welcome">
+      <View className="gap-2 pt-4">
+        <Label variant="display">Quiet when it should be. Ringing again after.</Label>
+        <Label tone="secondary">
+          Save your volumes as profiles and switch them on a schedule. To do that while it is
+          closed, the app needs three things from Android.
+        </Label>
+      </View>
+      <View className="gap-2">
+        {ASKED.map(({ icon, title, why, isGranted, ask }) => (
+          <Panel key={title} className="py-1">
+            <Row icon={icon} title={title} description={why}>
+              {isGranted(access) ? (
+                <View accessible role="img" aria-label={`${title} allowed`} className="px-3">
+                  <Icon of={CircleCheck} />
+                </View>
+              ) : (
+                <Button
+                  kind="text"
+                  title="Allow"
+                  aria-label={`Allow: ${title}`}
+                  onPress={() => ask(actions)}
+                />
+              )}
+            </Row>
+          </Panel>
+        ))}
+      </View>
+      <Button
+        kind={allGranted ? 'filled' : 'outlined'}
+        title={allGranted ? 'Get started' : 'Skip for now'}
+        onPress={actions.finishOnboarding}
+      />
+      <Label variant="detail" className="text-center">
+        No account. Your data stays on this phone.
+      </Label>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useActions, useCatalogue, useData, useTimeText } from '../../components/appContext.js';
+import { Dialog } from '../../components/Dialog.jsx';
+import { profileIdsOf } from '../../rules/controls.js';
+import { ruleReference } from '../../rules/scheduleText.js';
+
+export function DeleteProfileDialog({ profile, onClose }) {
+  const { deleteProfile } = useActions();
+  const catalogue = useCatalogue();
+  const timeText = useTimeText();
+  const users = useData('schedules')
+    .filter((rule) => profileIdsOf(rule).includes(profile.id))
+    .map((rule) => `\n• ${ruleReference(rule, catalogue, timeText)}`);
+
+  function confirm() {
+    onClose();
+    deleteProfile(profile.id);
+  }
+
+  return (
+    <Dialog
+      title={`Delete ${profile.name}?`}
+      body={
+        users.length
+          ? `These schedules will be switched off:${users.join('')}`
+          : 'No schedule uses it.'
+      }
+      confirm={{ title: 'Delete', kind: 'danger', onPress: confirm }}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,131 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { NO_POLICY_ACCESS } from '../../actions/messages.js';
+import { useActions, useAllowances, useData } from '../../components/appContext.js';
+import { Button } from '../../components/Button.jsx';
+import { DndPills } from '../../components/DndPills.jsx';
+import { EditorScreen } from '../../components/EditorScreen.jsx';
+import { Label } from '../../components/Label.jsx';
+import { LevelsPanel } from '../../components/LevelsPanel.jsx';
+import { optionsOf, Pills } from '../../components/Pills.jsx';
+import { PROFILE_ICONS } from '../../components/profileIcons.js';
+import { Section } from '../../components/Section.jsx';
+import { TextField } from '../../components/TextField.jsx';
+import { useDraft } from '../../components/useDraft.js';
+import { usePremiumGate } from '../../components/usePremiumGate.js';
+import { needsPolicyAccess, profileValues } from '../../rules/controls.js';
+import { allPresets } from '../../rules/equalizer.js';
+import { RINGER_NAMES } from '../../rules/volumeText.js';
+import { DeleteProfileDialog } from './DeleteProfileDialog.jsx';
+
+const ICON_OPTIONS = [...PROFILE_ICONS].map(([value, icon]) => ({
+  value,
+  icon,
+  label: `${value} icon`,
+}));
+
+export function ProfileEditorScreen({ route }) {
+  const id = route.params?.id;
+  const saved = useData('profiles', (profiles) => profiles.find((profile) => profile.id === id));
+  const hasAccess = useData('access', (access) => access.policy);
+  const presets = allPresets(useData('eqPresets'));
+  const lock = useAllowances().equalizer ? undefined : Lock;
+  const gate = usePremiumGate();
+  const { saveProfile, currentSound, tell } = useActions();
+  const [deleting, setDeleting] = useState(false);
+  const { draft, errors, change, submit, isChanged } = useDraft(
+    () => saved ?? { name: '', icon: 'volume', eqPresetId: null, ...currentSound() },
+  );
+
+  const values = profileValues(draft, presets);
+
+  async function save() {
+    const result = await submit(saveProfile);
+    if (result.saved && !hasAccess && needsPolicyAccess(values)) tell(NO_POLICY_ACCESS);
+    return result;
+  }
+
+  function takeCurrentLevels() {
+    const { levels, ringerMode } = currentSound();
+    change({ levels, ringerMode });
+  }
+
+  const choosePreset = (eqPresetId) => change({ eqPresetId });
+  return (
+    <EditorScreen
+      title={id ? 'Edit profile' : 'New profile'}
+      isChanged={isChanged}
+      isGone={Boolean(id) && !saved}
+      onSave={save}
+    >
+      <TextField
+        label="Name"
+        value={draft.name}
+        error={errors.name}
+        onChangeText={(name) => change({ name })}
+      />
+      <Section title="Icon">
+        <Pills
+          label="Icon"
+          options={ICON_OPTIONS}
+          chosen={draft.icon}
+          onChoose={(icon) => change({ icon })}
+        />
+      </Section>
+      <Section title="Levels">
+        <LevelsPanel
+          levels={draft.levels}
+          onChange={(stream, level) => change({ levels: { ...draft.levels, [stream]: level } })}
+        />
+        <Button kind="outlined" title="Use current levels" onPress={takeCurrentLevels} />
+      </Section>
+      <Section title="Ringer">
+        <Pills
+          label="Ringer"
+          options={optionsOf(RINGER_NAMES)}
+          chosen={draft.ringerMode}
+          onChoose={(ringerMode) => change({ ringerMode })}
+        />
+        {values.ringer.mode !== 'normal' && (
+          <Label variant="detail">
+            {draft.ringerMode === 'normal'
+              ? 'With the ringtone at 0, the phone vibrates.'
+              : 'The ringtone and notification levels are not used.'}
+          </Label>
+        )}
+      </Section>
+      <Section title="Do Not Disturb">
+        <DndPills
+          mayBeUnchanged
+          chosen={draft.dndMode}
+          onChoose={(dndMode) => change({ dndMode })}
+        />
+      </Section>
+      <Section title="Equalizer">
+        <Pills
+          label="Equalizer preset"
+          options={[
+            { value: null, title: 'Leave as is' },
+            ...presets.map((preset) => ({ value: preset.id, title: preset.name, icon: lock })),
+          ]}
+          chosen={draft.eqPresetId}
+          onChoose={(presetId) =>
+            (presetId ? gate('equalizer', choosePreset) : choosePreset)(presetId)
+          }
+        />
+      </Section>
+      {saved && (
+        <Button
+          kind="danger"
+          icon={Trash}
+          title="Delete profile"
+          onPress={() => setDeleting(true)}
+        />
+      )}
+      {saved && deleting && (
+        <DeleteProfileDialog profile={saved} onClose={() => setDeleting(false)} />
+      )}
+    </EditorScreen>
+  );
+}

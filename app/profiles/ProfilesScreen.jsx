@@ -1,0 +1,63 @@
+import Layers from 'lucide-react-native/icons/layers';
+import { useState } from 'react';
+import { useActions, useData } from '../../components/appContext.js';
+import { Button } from '../../components/Button.jsx';
+import { CardList } from '../../components/CardList.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { usePremiumGate } from '../../components/usePremiumGate.js';
+import { ProfileCard } from './ProfileCard.jsx';
+import { ProfileMenu } from './ProfileMenu.jsx';
+import { ReorderList } from './ReorderList.jsx';
+
+export function ProfilesScreen({ navigation }) {
+  const profiles = useData('profiles');
+  const { saveCurrentAsProfile } = useActions();
+  const gate = usePremiumGate();
+  const [menuProfile, setMenuProfile] = useState(null);
+  const [reordering, setReordering] = useState(false);
+
+  if (reordering) {
+    const done = <Button title="Done" onPress={() => setReordering(false)} />;
+    return (
+      <Screen title="Reorder" isTab scrolls={false} trailing={done}>
+        <ReorderList profiles={profiles} />
+      </Screen>
+    );
+  }
+
+  const saveCurrent = { title: 'Save current', onPress: gate('newProfile', saveCurrentAsProfile) };
+  return (
+    <Screen
+      title="Profiles"
+      isTab
+      scrolls={false}
+      trailing={profiles.length > 0 && <Button kind="text" {...saveCurrent} />}
+      add={{
+        label: 'New profile',
+        onPress: gate('newProfile', () => navigation.navigate('ProfileEditor')),
+      }}
+    >
+      <CardList
+        records={profiles}
+        renderCard={(profile) => <ProfileCard profile={profile} onMenu={setMenuProfile} />}
+        empty={
+          <EmptyState
+            icon={Layers}
+            title="No profiles yet"
+            body="A profile brings back a set of volumes with one tap. Start with the ones you have now."
+          >
+            <Button {...saveCurrent} />
+          </EmptyState>
+        }
+      />
+      {menuProfile && (
+        <ProfileMenu
+          profile={menuProfile}
+          onReorder={() => setReordering(true)}
+          onClose={() => setMenuProfile(null)}
+        />
+      )}
+    </Screen>
+  );
+}

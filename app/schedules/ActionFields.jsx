@@ -1,0 +1,68 @@
+import { useActions, useCatalogue } from '../../components/appContext.js';
+import { Label } from '../../components/Label.jsx';
+import { LevelsPanel } from '../../components/LevelsPanel.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { PermissionNotice } from '../../components/PermissionNotice.jsx';
+import { PERMISSIONS } from '../../components/permissions.js';
+import { optionsOf, Pills } from '../../components/Pills.jsx';
+import { Section } from '../../components/Section.jsx';
+import { needsPolicyAccess } from '../../rules/controls.js';
+import { useProfileOptions } from './useProfileOptions.js';
+
+const ACTION_OPTIONS = optionsOf({
+  silence: 'Silence',
+  applyProfile: 'Apply a profile',
+  alarmVolume: 'Alarm volume',
+  dndOn: 'Do Not Disturb on',
+  dndOff: 'Do Not Disturb off',
+});
+
+export function ActionFields({ draft, errors, change }) {
+  const profileOptions = useProfileOptions();
+  const { currentSound } = useActions();
+  const values = useCatalogue().valuesOfRule(draft);
+  const chooseAction = (action) =>
+    change({ action, alarmLevel: draft.alarmLevel ?? currentSound().levels.alarm });
+
+  return (
+    <>
+      <Section title="Action">
+        <Pills
+          label="Action"
+          options={ACTION_OPTIONS}
+          chosen={draft.action}
+          onChoose={chooseAction}
+        />
+        {draft.action === 'silence' && (
+          <Label variant="detail">
+            Calls and notifications are silent. Alarms and media still play.
+          </Label>
+        )}
+        {draft.action === 'alarmVolume' && (
+          <LevelsPanel
+            streams={['alarm']}
+            levels={{ alarm: draft.alarmLevel }}
+            onChange={(_, alarmLevel) => change({ alarmLevel })}
+          />
+        )}
+      </Section>
+      {draft.action === 'applyProfile' && (
+        <Section title="Profile" error={errors.profileId}>
+          {profileOptions.length === 0 && (
+            <Label variant="detail">Save a profile on the Profiles tab first.</Label>
+          )}
+          <Pills
+            label="Profile"
+            options={profileOptions}
+            chosen={draft.profileId}
+            onChoose={(profileId) => change({ profileId })}
+          />
+          {values.dnd === 'total' && (
+            <Notice text="This profile uses total silence, which silences alarms too." />
+          )}
+        </Section>
+      )}
+      {needsPolicyAccess(values) && <PermissionNotice permission={PERMISSIONS.policy} />}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import Lock from 'lucide-react-native/icons/lock';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useAllowances, useTimeText } from '../../components/appContext.js';
+import { Pills } from '../../components/Pills.jsx';
+import { Section } from '../../components/Section.jsx';
+import { TextField } from '../../components/TextField.jsx';
+import { usePremiumGate } from '../../components/usePremiumGate.js';
+import { dayOfDate } from '../../rules/time.js';
+import { shortWeekday, WEEKDAY_NAMES } from '../../rules/timeText.js';
+import { DateInput } from './pickers';
+
+const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((label, index) => ({
+  value: index + 1,
+  title: shortWeekday(index + 1),
+  label,
+}));
+
+const toggled = (list, item) =>
+  list.includes(item) ? list.filter((one) => one !== item) : [...list, item].sort();
+
+export function RepeatFields({ draft, errors, change }) {
+  const { repeat, weekdays, dates } = draft;
+  const timeText = useTimeText();
+  const gate = usePremiumGate();
+  const [intervalText, setIntervalText] = useState(String(draft.intervalDays ?? ''));
+  const options = [
+    { value: 'once', title: 'Once' },
+    { value: 'daily', title: 'Daily' },
+    { value: 'weekdays', title: 'Some days' },
+    {
+      value: 'custom',
+      title: 'Custom dates',
+      icon: useAllowances().customSchedules ? undefined : Lock,
+    },
+  ];
+
+  function chooseRepeat(value) {
+    if (value === repeat) return;
+    change({ repeat: value, weekdays, dates: value === 'once' ? [] : dates });
+  }
+
+  function typeInterval(text) {
+    setIntervalText(text);
+    change({ intervalDays: text.trim() ? Number(text) : null });
+  }
+
+  const dateOption = (date) => {
+    const title = timeText.date(dayOfDate(date));
+    return { value: date, title, icon: X };
+  };
+
+  return (
+    <>
+      <Section title="Repeat">
+        <Pills
+          label="Repeat"
+          options={options}
+          chosen={repeat}
+          onChoose={(value) =>
+            (value === 'custom' ? gate('customSchedules', chooseRepeat) : chooseRepeat)(value)
+          }
+        />
+      </Section>
+      {repeat === 'weekdays' && (
+        <Section title="Starts on" error={errors.weekdays}>
+          <Pills
+            label="Days"
+            options={WEEKDAY_OPTIONS}
+            chosen={weekdays}
+            onChoose={(day) => change({ weekdays: toggled(weekdays, day) })}
+          />
+        </Section>
+      )}
+      {repeat === 'custom' && (
+        <>
+          <Section title="Dates" error={errors.dates}>
+            <Pills
+              label="Dates"
+              options={dates.map(dateOption)}
+              chosen={dates}
+              onChoose={(date) => change({ dates: toggled(dates, date) })}
+            />
+            <DateInput
+              label="Add a date"
+              onPick={(date) => change({ dates: [...new Set([...dates, date])].sort() })}
+            />
+          </Section>
+          <TextField
+            label="Repeat each date every … days (optional)"
+            inputMode="numeric"
+            value={intervalText}
+            error={errors.intervalDays}
+            onChangeText={typeInterval}
+          />
+        </>
+      )}
+    </>
+  );
+}

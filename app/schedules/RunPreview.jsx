@@ -1,0 +1,52 @@
+import { useActions, useCatalogue, useData } from '../../components/appContext.js';
+import { Label } from '../../components/Label.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { Panel } from '../../components/Panel.jsx';
+import { Section } from '../../components/Section.jsx';
+import { findOverlaps } from '../../rules/conflicts.js';
+import { runsAhead } from '../../rules/runs.js';
+import { checkSchedule } from '../../rules/scheduleDraft.js';
+import { ruleReference } from '../../rules/scheduleText.js';
+import { createTimeText } from '../../rules/timeText.js';
+
+const RUNS_SHOWN = 3;
+const OVERLAPS_NAMED = 5;
+
+export function RunPreview({ draft }) {
+  const catalogue = useCatalogue();
+  const schedules = useData('schedules');
+  const moment = useActions().readMoment();
+  const { record: rule } = checkSchedule(
+    { ...draft, id: draft.id ?? 'unsaved', label: '' },
+    catalogue,
+    moment,
+  );
+  if (!rule) return null;
+
+  const { now, zone } = moment;
+  const timeText = createTimeText(moment);
+  const runs = runsAhead(rule, now, zone, RUNS_SHOWN);
+  const overlaps = findOverlaps(rule, schedules, catalogue, zone.dayOf(now));
+  const names = overlaps
+    .slice(0, OVERLAPS_NAMED)
+    .map((other) => ruleReference(other, catalogue, timeText));
+  if (overlaps.length > names.length) names.push(`${overlaps.length - names.length} more`);
+
+  return (
+    <Section title="Next runs">
+      <Panel className="gap-1 p-3">
+        {runs.length === 0 && (
+          <Label tone="secondary">No run is left. Change the time or the dates.</Label>
+        )}
+        {runs.map((run) => (
+          <Label key={run.day}>{`${timeText.run(run)}${run.start <= now ? ' (now)' : ''}`}</Label>
+        ))}
+      </Panel>
+      {names.length > 0 && (
+        <Notice
+          text={`Overlaps ${names.join(', ')}. The one that starts last wins; in the same minute, the newer one.`}
+        />
+      )}
+    </Section>
+  );
+}

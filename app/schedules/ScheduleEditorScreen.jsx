@@ -1,0 +1,91 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useActions, useAllowances, useData } from '../../components/appContext.js';
+import { Button } from '../../components/Button.jsx';
+import { Dialog } from '../../components/Dialog.jsx';
+import { EditorScreen } from '../../components/EditorScreen.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { Panel } from '../../components/Panel.jsx';
+import { TextField } from '../../components/TextField.jsx';
+import { ToggleRow } from '../../components/ToggleRow.jsx';
+import { useDraft } from '../../components/useDraft.js';
+import { ActionFields } from './ActionFields.jsx';
+import { RepeatFields } from './RepeatFields.jsx';
+import { RunPreview } from './RunPreview.jsx';
+import { TimeFields } from './TimeFields.jsx';
+
+const NEW_RULE = {
+  label: '',
+  enabled: true,
+  action: 'silence',
+  profileId: null,
+  alarmLevel: null,
+  startMinute: 22 * 60,
+  endMinute: 7 * 60,
+  repeat: 'daily',
+  weekdays: [],
+  dates: [],
+  intervalDays: null,
+  revertProfileId: null,
+};
+
+/** The fields that the user edits. A wake may change the others while the editor is open. */
+const draftOf = (rule) => Object.fromEntries(Object.keys(NEW_RULE).map((key) => [key, rule[key]]));
+
+export function ScheduleEditorScreen({ route }) {
+  const id = route.params?.id;
+  const saved = useData('schedules', (schedules) => schedules.find((rule) => rule.id === id));
+  const isLocked = !useAllowances().customSchedules && saved?.repeat === 'custom';
+  const { saveSchedule, deleteSchedule } = useActions();
+  const [deleting, setDeleting] = useState(false);
+  const form = useDraft(() => ({ ...draftOf(saved ?? NEW_RULE), id }));
+  const { draft, errors, change } = form;
+
+  return (
+    <EditorScreen
+      title={id ? 'Edit schedule' : 'New schedule'}
+      isChanged={form.isChanged}
+      isGone={Boolean(id) && !saved}
+      onSave={() => form.submit(saveSchedule)}
+    >
+      {isLocked && (
+        <Notice text="This schedule keeps running, but editing custom dates needs Premium." />
+      )}
+      <ActionFields {...form} />
+      <TimeFields {...form} />
+      <RepeatFields {...form} />
+      <RunPreview draft={draft} />
+      <TextField
+        label="Label (optional)"
+        value={draft.label}
+        error={errors.label}
+        onChangeText={(label) => change({ label })}
+      />
+      {saved && (
+        <>
+          <Panel>
+            <ToggleRow
+              title="Switched on"
+              value={draft.enabled}
+              onChange={(enabled) => change({ enabled })}
+            />
+          </Panel>
+          <Button
+            kind="danger"
+            icon={Trash}
+            title="Delete schedule"
+            onPress={() => setDeleting(true)}
+          />
+        </>
+      )}
+      {saved && deleting && (
+        <Dialog
+          title="Delete this schedule?"
+          body="If it is in progress, the phone goes back to how it was."
+          confirm={{ title: 'Delete', kind: 'danger', onPress: () => deleteSchedule(id) }}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </EditorScreen>
+  );
+}

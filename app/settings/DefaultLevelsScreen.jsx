@@ -1,0 +1,17 @@
+import { useActions, useData } from '../../components/appContext.js';
+import { Label } from '../../components/Label.jsx';
+import { LevelsPanel } from '../../components/LevelsPanel.jsx';
+import { Screen } from '../../components/Screen.jsx';
+
+export function DefaultLevelsScreen() {
+  const { defaultLevels, setDefaultLevel } = useActions();
+  const levels = useData('settings', (settings) => settings.defaultLevels) ?? defaultLevels();
+  return (
+    <Screen title="Default levels">
+      <Label tone="secondary">
+        “Restore defaults” on Home sets these. Moving them here does not change the phone.
+      </Label>
+      <LevelsPanel levels={levels} onChange={setDefaultLevel} />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import History from 'lucide-react-native/icons/history';
+import { useCatalogue, useData, useTimeText } from '../../components/appContext.js';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { Panel } from '../../components/Panel.jsx';
+import { Row } from '../../components/Row.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { changeText } from '../../rules/volumeText.js';
+
+export function RecentChangesScreen() {
+  const changes = useData('changeLog');
+  const catalogue = useCatalogue();
+  const timeText = useTimeText();
+  return (
+    <Screen title="Recent changes">
+      {changes.length === 0 ? (
+        <EmptyState
+          icon={History}
+          title="No changes yet"
+          body="Apply a profile or let a schedule run, and it shows here."
+        />
+      ) : (
+        <Panel>
+          {changes.map((change) => (
+            <Row
+              key={change.id}
+              title={changeText(change, catalogue)}
+              description={timeText.dayAndTime(Date.parse(change.at))}
+            />
+          ))}
+        </Panel>
+      )}
+    </Screen>
+  );
+}

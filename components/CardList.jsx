@@ -1,0 +1,22 @@
+import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
+
+/** Leaves room under the last card for the floating button. */
+export const LIST_PADDING = { paddingHorizontal: 16, paddingBottom: 80, flexGrow: 1 };
+
+export const keyOf = (record) => record.id;
+
+export function CardList({ records, renderCard, header, empty }) {
+  return (
+    <Animated.FlatList
+      data={records}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <Animated.View entering={FadeIn}>{renderCard(item)}</Animated.View>}
+      itemLayoutAnimation={LinearTransition}
+      initialNumToRender={8}
+      windowSize={5}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      contentContainerStyle={LIST_PADDING}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import { useColors } from './theme/Theme.jsx';
+
+export function Icon({ of: Glyph, tone = 'accent', size = 24, filled = false }) {
+  const color = useColors()[tone];
+  return <Glyph color={color} size={size} fill={filled ? color : 'none'} aria-hidden />;
+}

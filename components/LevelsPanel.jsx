@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { STREAMS } from '../rules/levels.js';
+import { STREAM_NAMES } from '../rules/volumeText.js';
+import { useData } from './appContext.js';
+import { Icon } from './Icon.jsx';
+import { LevelSlider } from './LevelSlider.jsx';
+import { Panel } from './Panel.jsx';
+import { STREAM_ICONS } from './streamIcons.js';
+
+/** Sliders for stored levels. They do not touch the phone. */
+export function LevelsPanel({ levels, streams = STREAMS, onChange }) {
+  const ranges = useData('audio', (audio) => audio.ranges);
+  return (
+    <Panel className="py-2 pr-4">
+      {streams.map((stream) => (
+        <LevelSlider
+          key={stream}
+          name={STREAM_NAMES[stream]}
+          value={levels[stream]}
+          {...ranges[stream]}
+          leading={
+            <View className="w-12 items-center">
+              <Icon of={STREAM_ICONS[stream].on} />
+            </View>
+          }
+          onRelease={(level) => onChange(stream, level)}
+        />
+      ))}
+    </Panel>
+  );
+}

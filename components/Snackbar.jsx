@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useActions, useData } from './appContext.js';
+import { Label } from './Label.jsx';
+import { Touchable } from './Touchable.jsx';
+
+const SHOWN_FOR = 5000;
+
+export function Snackbar() {
+  const message = useData('messages', (messages) => messages.snackbar);
+  const { dismissSnackbar } = useActions();
+
+  useEffect(() => {
+    if (!message) return undefined;
+    const timer = setTimeout(dismissSnackbar, SHOWN_FOR);
+    return () => clearTimeout(timer);
+  }, [message, dismissSnackbar]);
+
+  if (!message) return null;
+  return (
+    <Animated.View entering={FadeInDown.duration(180)}>
+      <Touchable
+        role="alert"
+        aria-live="polite"
+        onPress={dismissSnackbar}
+        className="min-h-12 justify-center rounded-8 bg-text px-4 py-3"
+      >
+        <Label variant="button" tone="background">
+          {message.title}
+        </Label>
+        {message.body ? (
+          <Label variant="detail" tone="background">
+            {message.body}
+          </Label>
+        ) : null}
+      </Touchable>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,64 @@
+import * as Notifications from 'expo-notifications';
+
+const { LOW, DEFAULT } = Notifications.AndroidImportance;
+const CHANNELS = {
+  changes: { name: 'Volume changes', importance: LOW, showBadge: false },
+  // Seen but not heard: these come in class and at night, just when silence has failed.
+  problems: { name: 'Missed runs and problems', importance: DEFAULT, sound: null },
+};
+
+// A missed run is often found on opening the app, when Expo would drop its notification.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+const openChannel = (id) => Notifications.setNotificationChannelAsync(id, CHANNELS[id]);
+
+/** Every notification but the persistent one, which Android makes the service own. */
+export const tray = {
+  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+
+  async requestPermission() {
+    // Android 13 shows its question only once a channel exists.
+    await openChannel('problems');
+    return (await Notifications.requestPermissionsAsync()).granted;
+  },
+
+  async present({ id, title, body, actions, quiet }) {
+    const channelId = quiet ? 'changes' : 'problems';
+    await openChannel(channelId);
+    const content = { title, body, sound: false };
+    if (actions.length) {
+      const buttons = actions.map((action) => ({
+        identifier: action.id,
+        buttonTitle: action.title,
+        options: { opensAppToForeground: true },
+      }));
+      await Notifications.setNotificationCategoryAsync(id, buttons);
+      content.categoryIdentifier = id;
+    }
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content,
+      trigger: { channelId },
+    });
+  },
+
+  dismiss: Notifications.dismissNotificationAsync,
+
+  onAction(listener) {
+    function handle(response) {
+      Notifications.clearLastNotificationResponse();
+      listener(response.actionIdentifier);
+    }
+    // The press that started the app came before anything could listen.
+    const launchedBy = Notifications.getLastNotificationResponse();
+    if (launchedBy) handle(launchedBy);
+    return Notifications.addNotificationResponseReceivedListener(handle);
+  },
+};

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { zoneOffset } from '../device/simulated/zoneOffset.js';
+import { createZone, DAY, HOUR, MINUTE } from '../rules/time.js';
+
+export function ClockControls({ phone }) {
+  const { state } = phone;
+  const [wallText, setWallText] = useState('');
+  const [hoursOff, setHoursOff] = useState('8');
+  const next = phone.nextDelivery();
+
+  function setClock() {
+    const wall = Date.parse(`${wallText}Z`);
+    const zone = createZone((instant) => zoneOffset(state.zone, instant));
+    phone.setClock(zone.instantOf(Math.floor(wall / DAY), (wall % DAY) / MINUTE));
+  }
+
+  async function stayOff(hours) {
+    await phone.powerOff();
+    await phone.advanceTo(state.now + hours * HOUR);
+    await phone.powerOn();
+  }
+
+  return (
+    <section>
+      <h2>Time and power</h2>
+      <div className="preview-row">
+        <input
+          type="datetime-local"
+          aria-label="New time"
+          value={wallText}
+          onChange={(event) => setWallText(event.target.value)}
+        />
+        <button disabled={!wallText} onClick={setClock}>
+          Set the clock
+        </button>
+      </div>
+      <div className="preview-row">
+        <button disabled={!next} onClick={() => phone.advanceTo(next.at)}>
+          Skip to the next alarm
+        </button>
+        <button onClick={() => phone.leave()}>Close the app</button>
+        <button onClick={() => stayOff(0)}>Restart</button>
+      </div>
+      <div className="preview-row">
+        <button disabled={!(Number(hoursOff) > 0)} onClick={() => stayOff(Number(hoursOff))}>
+          Stay off for
+        </button>
+        <label>
+          <input
+            type="number"
+            min="1"
+            value={hoursOff}
+            onChange={(event) => setHoursOff(event.target.value)}
+          />
+          hours
+        </label>
+      </div>
+    </section>
+  );
+}

@@ -1,0 +1,34 @@
+import { problemLines, ruleReference } from './scheduleText.js';
+
+/**
+ * The lines under a rule in the list, each `{ text, tone }`: what it is doing, how its last run went,
+ * and its conflict. `owedControls` are those on which a write of this rule's is waiting.
+ */
+export function statusLines(rule, state, catalogue, timeText) {
+  const { paused, inProgress, result, owedControls, rival, wins } = state;
+  const lines = [];
+  const add = (tone, text) => lines.push({ tone, text });
+
+  if (catalogue.lacksProfile(rule)) add('error', 'Profile missing');
+  else if (!rule.enabled) add('secondary', 'Off');
+  else if (paused) add('secondary', 'Paused');
+  else {
+    const next = rule.nextRunAt && `Next: ${timeText.dayAndTime(Date.parse(rule.nextRunAt))}`;
+    const parts = [inProgress && 'In progress', next].filter(Boolean);
+    add('accent', parts.join(' · ') || 'No more runs');
+  }
+
+  if (result) {
+    const when = timeText.dayAndTime(result.at);
+    if (result.status === 'missed') add('warning', `Missed ${when}`);
+    else add('secondary', `Ran ${when}`);
+    const isOwed = (control) => owedControls.includes(control);
+    for (const text of problemLines(result.problems, isOwed)) add('warning', text);
+  }
+
+  if (rival) {
+    const other = ruleReference(rival, catalogue, timeText);
+    add('warning', wins ? `Conflict: this one wins over ${other}` : `Conflict: ${other} wins`);
+  }
+  return lines;
+}
