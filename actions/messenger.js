@@ -1,7 +1,17 @@
+const SNACKBAR_TIME = 5000;
+
 /** Tells the user: on screen while the app is in front, otherwise in a notification. */
 export function createMessenger({ phone, stores }) {
+  let stopSnackbarTimer = null;
+
+  function showSnackbar(snackbar) {
+    stopSnackbarTimer?.();
+    stopSnackbarTimer = phone.clock.after(SNACKBAR_TIME, dismissSnackbar);
+    stores.messages.setState({ snackbar });
+  }
+
   function show(message) {
-    if (!message.dialog) return stores.messages.setState({ snackbar: { ...message } });
+    if (!message.dialog) return showSnackbar(message);
     const others = stores.messages
       .getState()
       .dialogs.filter(({ title }) => title !== message.title);

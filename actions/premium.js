@@ -52,6 +52,8 @@ export function createPremiumActions({ phone, database, stores, wake }) {
   function showInterstitial() {
     const now = clock.now();
     if (allowances(database.read(), now).noAds || !stores.access.getState().online) return;
+    // An ad must not cover something that the user needs to read.
+    if (stores.messages.getState().dialogs.length) return;
     if (Math.abs(now - lastInterstitialAt) < INTERSTITIAL_INTERVAL) return;
     lastInterstitialAt = now;
     stores.interstitial.setState(phone.ads.interstitial(), true);

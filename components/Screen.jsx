@@ -46,7 +46,7 @@ export function Screen({ title, isTab = false, trailing, add, scrolls = true, ch
           {scrolls ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-5 px-4 pb-6"
+              contentContainerClassName="gap-5 px-4 pb-6 pt-1"
             >
               {children}
             </ScrollView>

@@ -15,7 +15,7 @@ export function Sheet({ title, items, onClose }) {
     <Overlay onClose={onClose} className="justify-end">
       <Animated.View entering={SlideInDown.duration(220)} style={FRAME}>
         <View
-          className="shrink rounded-t-20 bg-background pt-4"
+          className="shrink rounded-t-20 border border-b-0 border-card bg-background pt-4"
           style={{ paddingBottom: bottom + 16 }}
         >
           <Label variant="heading" role="heading" className="px-4 pb-2">

@@ -1,20 +1,11 @@
-import { useEffect } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useActions, useData } from './appContext.js';
 import { Label } from './Label.jsx';
 import { Touchable } from './Touchable.jsx';
 
-const SHOWN_FOR = 5000;
-
 export function Snackbar() {
   const message = useData('messages', (messages) => messages.snackbar);
   const { dismissSnackbar } = useActions();
-
-  useEffect(() => {
-    if (!message) return undefined;
-    const timer = setTimeout(dismissSnackbar, SHOWN_FOR);
-    return () => clearTimeout(timer);
-  }, [message, dismissSnackbar]);
 
   if (!message) return null;
   return (

@@ -13,7 +13,7 @@ const RANK = { end: 0, start: 1, point: 1, miss: 1 };
 export function readAgenda(rules, spans, nextDays, moment) {
   const { now, zone } = moment;
   const places = new Map(rules.map((rule, place) => [rule.id, place]));
-  const applied = new Set(spans.map((span) => `${span.day} ${span.ruleId}`));
+  const applied = new Set();
   const events = [];
   const nextRuns = new Map();
   let nextAt = Infinity;
@@ -22,9 +22,13 @@ export function readAgenda(rules, spans, nextDays, moment) {
     const place = places.get(span.ruleId);
     const rule = rules[place];
     const run = rule && purposeOf(rule) === span.purpose ? runOn(rule, span.day, zone) : null;
-    // A span cut short ends before anything else, and without its "then switch to" profile.
-    if (!run?.end || run.start > now) events.push({ type: 'end', at: 0, place: 0, span });
-    else if (run.end <= now) events.push({ type: 'end', at: run.end, place, span, rule });
+    if (!run?.end || run.start > now) {
+      // A span cut short ends before anything else, and without its "then switch to" profile.
+      events.push({ type: 'end', at: 0, place: 0, span });
+      continue;
+    }
+    applied.add(`${span.day} ${span.ruleId}`);
+    if (run.end <= now) events.push({ type: 'end', at: run.end, place, span, rule });
   }
 
   rules.forEach((rule, place) => {

@@ -33,7 +33,10 @@ function currentText(data, moment, catalogue, timeText) {
   if (!end) return null;
   const after = advance(data, { ...moment, now: end, alarmLevel: null }).data;
   const then = thenText(top.rule, after, catalogue);
-  return `${actionText(top.rule, catalogue)} until ${timeText.time(end)}${then && `, then ${then}`}`;
+  const problems = data.runs.rules.find(({ id }) => id === top.rule.id)?.result?.problems;
+  const fellToVibrate = top.rule.action === 'silence' && problems?.ringer === 'noAccess';
+  const what = fellToVibrate ? 'Vibrate' : actionText(top.rule, catalogue);
+  return `${what} until ${timeText.time(end)}${then && `, then ${then}`}`;
 }
 
 function thenText(rule, after, catalogue) {

@@ -14,7 +14,12 @@ export class StorageError extends Error {
   }
 }
 
-const byKey = (valueOf) => Object.fromEntries(KEYS.map((key) => [key, valueOf(key)]));
+function byKey(valueOf) {
+  const values = {};
+  for (const key of KEYS) values[key] = valueOf(key);
+  return values;
+}
+
 const encode = (data) => JSON.stringify({ version: FORMAT_VERSION, data });
 
 /** The value in a stored text, or undefined if the text is damaged. */

@@ -29,7 +29,8 @@ export async function reviewLedger(audio, ledger, status) {
 /**
  * Makes the writes that the ledger owes. Whatever a later process would need in order to finish is
  * handed to `store` before the step that needs it; `stored` says whether the ledger is on record.
- * Resolves to the new ledger, each write's outcome, and the Do Not Disturb mode that was left.
+ * Resolves to the new ledger, each write's outcome, the Do Not Disturb mode that was left, and
+ * whether every step was stored.
  */
 export async function makeOwedWrites(ledger, { audio, ranges, status, stored, store }) {
   const job = {
@@ -56,7 +57,7 @@ export async function makeOwedWrites(ledger, { audio, ranges, status, stored, st
   narrowDnd(job.ledger, job);
   await attempt(job, 'dnd', writeDnd);
 
-  return { outcomes: settle(job, writes), ledger: job.ledger, dnd: job.dnd };
+  return { outcomes: settle(job, writes), ledger: job.ledger, dnd: job.dnd, stored: job.stored };
 }
 
 /** On a shared switch, a mode that the user picks in the app may replace the one they set outside. */
@@ -127,7 +128,7 @@ async function recordIntentions(job) {
 
 async function record(job, readings, aboutToBe = {}) {
   const previous = { ...job.ledger.previous, ...readings };
-  job.stored = await job.store(draftOf({ ...job.ledger, previous, ...aboutToBe }));
+  job.stored &&= await job.store(draftOf({ ...job.ledger, previous, ...aboutToBe }));
   if (job.stored) job.ledger.previous = previous;
 }
 

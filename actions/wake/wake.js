@@ -65,16 +65,11 @@ export function createWake(context) {
 
     const store = (ledger) => database.keep({ ...database.read(), ledger });
     const ranges = await reader.readRanges();
-    const { ledger, outcomes, dnd } = await makeOwedWrites(data.ledger, {
-      audio,
-      ranges,
-      status,
-      stored,
-      store,
-    });
-    status.dnd = dnd;
-    await announcer.reportProblems(outcomes);
-    return database.keep({ ...database.read(), ledger, runs: recordOutcomes(data.runs, outcomes) });
+    const done = await makeOwedWrites(data.ledger, { audio, ranges, status, stored, store });
+    status.dnd = done.dnd;
+    await announcer.reportProblems(done.outcomes);
+    const runs = recordOutcomes(data.runs, done.outcomes);
+    return (await database.keep({ ...database.read(), ledger: done.ledger, runs })) && done.stored;
   }
 
   async function run(request) {

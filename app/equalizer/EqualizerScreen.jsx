@@ -36,7 +36,7 @@ export function EqualizerScreen({ navigation }) {
       )}
       <Presets sound={sound} />
       {bands && (
-        <Section title="Bands, in dB">
+        <Section title="Bands, in decibels">
           <Bands
             bands={bands}
             gains={bandGains}

@@ -44,9 +44,8 @@ export async function setUpScenario(
   Object.assign(state.access, { policy: policyAccess, exactAlarms });
   state.play.purchase = playPurchase(state.now);
 
-  let pickedPath;
-  const files = { pick: async () => openFile(pickedPath) };
-  const phone = createSimulatedPhone(state, { launch: createApp, files });
+  const player = createPlayer(state, openFile);
+  const { phone } = player;
   // With linked levels this makes the two equal, and a ring level of 0 means vibrate.
   await phone.setByHand({ ring: state.audio.levels.ring, ...sound });
 
@@ -62,6 +61,14 @@ export async function setUpScenario(
       }
     }
   });
+  return player;
+}
+
+/** A phone in this state, and the function that plays one step on it. */
+export function createPlayer(state, openFile) {
+  let pickedPath;
+  const files = { pick: async () => openFile(pickedPath) };
+  const phone = createSimulatedPhone(state, { launch: createApp, files });
 
   const inApp = (act) => phone.useApp(({ actions }) => act(actions));
   const steps = {

@@ -1,0 +1,28 @@
+module.exports = {
+  maxWorkers: '100%',
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'core',
+      testMatch: ['<rootDir>/tests/core/*.test.js'],
+      // Jest's sandbox makes each use of a global slow, and these tests play many thousands of wakes.
+      sandboxInjectedGlobals: ['Object', 'JSON', 'Math', 'Date', 'Map', 'Set', 'Promise', 'Number', 'Array'],
+      transformIgnorePatterns: ['/node_modules/(?!temporal-)'],
+      // No React Native preset: everything below the screens must run on plain Node.
+      transform: {
+        '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/transform-modules-commonjs'] }],
+      },
+    },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/tests/screens/*.test.jsx'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/nativeMocks.js'],
+      moduleNameMapper: {
+        '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+        '\\.css$': '<rootDir>/tests/support/noStyles.js',
+      },
+    },
+  ],
+};

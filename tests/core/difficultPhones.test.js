@@ -1,0 +1,181 @@
+import { HOUR } from '../../rules/time.js';
+import {
+  AS_SHIPPED,
+  BED,
+  failCalls,
+  HOME,
+  jan,
+  NIGHT,
+  OFFICE,
+  setUp,
+  SLEEP,
+  WORK,
+} from '../support/world.js';
+
+const problemsOf = ({ stored }, id) =>
+  stored('runs').rules.find((entry) => entry.id === id).result.problems;
+
+describe('exact alarms revoked overnight', () => {
+  test('the morning comes late, and the notification says why', async () => {
+    const { phone, look } = await setUp({ schedules: [NIGHT] });
+    await phone.advanceTo(jan(12, '01:00'));
+    await phone.setAccess('exactAlarms', false);
+    expect(phone.state.service.body).toContain('exact alarms are not allowed');
+    await phone.advanceTo(jan(12, '07:10'));
+    expect(look()).toMatchObject(AS_SHIPPED);
+  });
+
+  test('with no service to write through, the user is told, and opening the app puts it right', async () => {
+    const { phone, look } = await setUp({
+      phone: { quirks: ['noServiceRestart'] },
+      schedules: [NIGHT],
+    });
+    await phone.advanceTo(jan(12, '01:00'));
+    await phone.setAccess('exactAlarms', false);
+    await phone.advanceTo(jan(12, '07:15'));
+    expect(look()).toMatchObject({ ringer: 'silent', nextAlarm: '2027-01-12T22:00:00Z' });
+    expect(phone.state.tray.ignored.title).toBe('Android ignored a volume change');
+    await phone.useApp();
+    expect(look()).toMatchObject(AS_SHIPPED);
+  });
+});
+
+test('the backstop covers a wake that dies before its first call', async () => {
+  const { phone, look } = await setUp({ schedules: [NIGHT] });
+  await phone.advanceTo(jan(12, '01:00'));
+  const { intercept } = phone;
+  phone.intercept = () => {
+    phone.intercept = intercept;
+    phone.kill({ restartService: false });
+  };
+  await phone.advanceTo(jan(12, '07:15'));
+  expect(phone.state.tray.ignored).toBeDefined();
+  expect(look().nextAlarm).toBe('2027-01-12T22:00:00Z');
+});
+
+test('a native call that throws is reported and retried', async () => {
+  const { phone, look } = await setUp({ schedules: [NIGHT] });
+  await phone.advanceTo(jan(12, '01:00'));
+  const mend = failCalls(phone, 'setStreamLevel');
+  await phone.advanceTo(jan(12, '07:00'));
+  expect(phone.state.tray.failure.body).toContain('setStreamLevel failed');
+  mend();
+  await phone.advanceTo(jan(12, '07:01'));
+  expect(look()).toMatchObject({ ...AS_SHIPPED, nextAlarm: '2027-01-12T22:00:00Z' });
+});
+
+describe.each([
+  [[]],
+  [['globalDnd']],
+  [['silentTurnsDndOn']],
+  [['silentTurnsDndOn', 'globalDnd', 'silentNeedsAccess']],
+])('with quirks %j', (quirks) => {
+  const setUpBed = (phone) =>
+    setUp({ phone: { quirks, ...phone }, profiles: [SLEEP], schedules: [BED] });
+
+  test('access revoked and granted inside a span changes nothing', async () => {
+    const { phone, look } = await setUpBed();
+    await phone.advanceTo(jan(11, '23:00'));
+    await phone.setAccess('policy', false);
+    await phone.setAccess('policy', true);
+    expect(look()).toMatchObject({ ringer: 'silent', dnd: 'alarms' });
+    await phone.advanceTo(jan(12, '07:00'));
+    expect(look()).toMatchObject(AS_SHIPPED);
+  });
+
+  test('access still missing at the end is reported, and the return waits for it, across nights', async () => {
+    const it = await setUpBed();
+    await it.phone.advanceTo(jan(11, '23:00'));
+    await it.phone.setAccess('policy', false);
+    await it.phone.advanceTo(jan(12, '07:00'));
+    expect(it.phone.state.tray.access.title).toBe('Do Not Disturb access needed');
+    expect(problemsOf(it, 'bed')).toEqual({ ringer: 'noAccess', dnd: 'noAccess' });
+    await it.phone.advanceTo(jan(13, '08:00'));
+    await it.phone.setAccess('policy', true);
+    expect(it.look()).toMatchObject(AS_SHIPPED);
+    expect(problemsOf(it, 'bed')).toEqual({});
+  });
+
+  test('access granted inside a span does not silence the phone late', async () => {
+    const { phone, look } = await setUpBed({ policyAccess: false });
+    await phone.advanceTo(jan(11, '23:00'));
+    await phone.setAccess('policy', true);
+    expect(look()).toMatchObject({ ringer: 'vibrate', dnd: 'off' });
+    await phone.advanceTo(jan(12, '07:00'));
+    expect(look()).toMatchObject(AS_SHIPPED);
+  });
+
+  test('writes ignored at the end are reported, and made at a later wake', async () => {
+    const { phone, look } = await setUpBed();
+    await phone.advanceTo(jan(11, '23:00'));
+    phone.state.quirks = [...quirks, 'ignoresWrites'];
+    await phone.advanceTo(jan(12, '07:00'));
+    expect(phone.state.tray.ignored).toBeDefined();
+    phone.state.quirks = quirks;
+    await phone.useApp();
+    expect(look()).toMatchObject(AS_SHIPPED);
+  });
+
+  test('Do Not Disturb that comes on only after the read-back is still ended', async () => {
+    const focus = { ...NIGHT, action: 'dndOn' };
+    const { phone, look } = await setUp({ phone: { quirks }, schedules: [focus] });
+    const { intercept } = phone;
+    phone.intercept = (name, args, perform) => (name === 'setDndMode' ? null : perform());
+    await phone.advanceTo(jan(11, '22:00'));
+    phone.intercept = intercept;
+    phone.hardware.setDnd('priority', 'app');
+    await phone.advanceTo(jan(12, '07:00'));
+    expect(look()).toMatchObject(AS_SHIPPED);
+  });
+});
+
+test('an owed return is dropped once the user has set that control themselves', async () => {
+  const { phone, look } = await setUp({
+    phone: { ringer: 'silent' },
+    profiles: [WORK],
+    schedules: [OFFICE],
+  });
+  await phone.advanceTo(jan(11, '10:00'));
+  await phone.setAccess('policy', false);
+  await phone.advanceTo(jan(11, '17:00'));
+  expect(look().ringer).toBe('vibrate');
+  await phone.setByHand({ ring: 3 });
+  await phone.setAccess('policy', true);
+  expect(look()).toMatchObject({ ringer: 'normal', ring: 3 });
+});
+
+test('a phone that ignores a start says so on the row and in a notification', async () => {
+  const it = await setUp({
+    phone: { quirks: ['ignoresWrites'] },
+    profiles: [WORK],
+    schedules: [OFFICE],
+  });
+  await it.phone.advanceTo(jan(11, '09:00'));
+  expect(problemsOf(it, 'office')).toEqual({
+    media: 'ignored',
+    alarm: 'ignored',
+    ringer: 'ignored',
+  });
+  expect(it.phone.state.tray.ignored).toBeDefined();
+});
+
+test('the safe-volume limit is no failure', async () => {
+  const it = await setUp({ profiles: [HOME], schedules: [{ ...OFFICE, profileId: 'home' }] });
+  it.phone.state.audio.mediaLimit = 10;
+  await it.phone.advanceTo(jan(11, '09:00'));
+  expect(it.look()).toMatchObject({ media: 10, ring: 6 });
+  expect(problemsOf(it, 'office')).toEqual({});
+});
+
+test('alarms an hour late still start, run and end everything', async () => {
+  const wakeUp = { id: 'wake', action: 'alarmVolume', alarmLevel: 7, startMinute: 330 };
+  const { phone, look } = await setUp({
+    phone: { exactAlarms: false },
+    schedules: [NIGHT, wakeUp],
+  });
+  phone.state.inexactDelay = HOUR;
+  await phone.advanceTo(jan(11, '23:00'));
+  expect(look().ringer).toBe('silent');
+  await phone.advanceTo(jan(12, '08:00'));
+  expect(look()).toMatchObject({ ...AS_SHIPPED, alarm: 7, wakes: 3 });
+});

@@ -1,0 +1,3 @@
+import { testKillsWith } from '../support/killSuite.js';
+
+testKillsWith(['silentTurnsDndOn']);

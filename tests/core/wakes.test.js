@@ -1,0 +1,256 @@
+import { DAY } from '../../rules/time.js';
+import {
+  AS_SHIPPED,
+  BED,
+  HOME,
+  isAudioWrite,
+  jan,
+  MEETING,
+  NIGHT,
+  OFFICE,
+  recordCalls,
+  setUp,
+  SLEEP,
+  WORK,
+} from '../support/world.js';
+
+const LOUDER = { id: 'louder', action: 'alarmVolume', alarmLevel: 7, startMinute: 9 * 60 };
+
+describe('cost', () => {
+  test('one nightly span takes two alarms a day', async () => {
+    const { phone, look } = await setUp({ profiles: [SLEEP], schedules: [BED] });
+    await phone.advanceTo(phone.state.now + 30 * DAY);
+    expect(look().wakes).toBe(60);
+  });
+
+  test('with no rule nothing is armed and the service is down', async () => {
+    const { phone, look } = await setUp({ profiles: [HOME] });
+    await phone.powerOn();
+    expect(look().nextAlarm).toBeNull();
+    expect(phone.running().serviceUp).toBe(false);
+  });
+
+  test('a wake with nothing to do writes neither to the phone nor to storage', async () => {
+    const { phone } = await setUp({ profiles: [SLEEP], schedules: [BED] });
+    await phone.advanceTo(jan(11, '23:00'));
+    await phone.update();
+    const calls = recordCalls(phone);
+    await phone.update();
+    expect(calls.filter((call) => isAudioWrite(call) || call[0] === 'multiSet')).toEqual([]);
+    expect([calls[0].slice(0, 2), calls.at(-1)]).toEqual([
+      ['setAlarm', 'retry'],
+      ['cancelAlarm', 'retry'],
+    ]);
+  });
+});
+
+test('writes go streams first, then the ringer, then Do Not Disturb, and back again', async () => {
+  const { phone } = await setUp({ profiles: [SLEEP], schedules: [BED] });
+  const calls = recordCalls(phone);
+  await phone.advanceTo(jan(12, '07:00'));
+  expect(calls.filter(isAudioWrite).map((call) => call.slice(1).join(' '))).toEqual([
+    ...['media 2', 'alarm 4', 'call 2', 'silent', 'alarms'],
+    ...['off', 'media 10', 'alarm 6', 'call 3', 'notification 4', 'ring 5'],
+  ]);
+});
+
+describe('missed runs', () => {
+  test('a point run missed while off is offered once, and "Apply now" applies it', async () => {
+    const { phone, look, stored } = await setUp({ schedules: [LOUDER] });
+    await phone.powerOff();
+    await phone.advanceTo(jan(11, '09:05'));
+    await phone.powerOn();
+    expect(look().alarm).toBe(6);
+    expect(stored('runs').rules[0].result).toMatchObject({
+      status: 'missed',
+      at: jan(11, '09:00'),
+    });
+    expect(phone.state.tray.missed).toMatchObject({
+      title: 'Missed: Alarm volume 7',
+      body: 'It was due Mon 09:00.',
+    });
+
+    await phone.useApp(() => phone.pressTrayAction(phone.state.tray.missed.actions[0].id));
+    expect(look().alarm).toBe(7);
+    expect(phone.state.tray.missed).toBeUndefined();
+  });
+
+  test.each([
+    ['11:00', 7],
+    ['11:01', 6],
+  ])(
+    'a point run due at 09:00 and first seen at %s leaves the alarm at %i',
+    async (time, alarm) => {
+      const { phone, look } = await setUp({ schedules: [LOUDER] });
+      await phone.forceStop();
+      await phone.advanceTo(jan(11, time));
+      await phone.useApp();
+      expect(look().alarm).toBe(alarm);
+    },
+  );
+
+  test('a point run that passed before a resume or an edit neither runs nor counts as missed', async () => {
+    const { phone, act, look, stored } = await setUp({ schedules: [LOUDER] });
+    await act((actions) => actions.setPaused(true));
+    await phone.advanceTo(jan(11, '09:30'));
+    await act((actions) => actions.setPaused(false));
+    await phone.advanceTo(jan(12, '08:30'));
+    await act((actions) => actions.saveSchedule({ id: 'louder', startMinute: 8 * 60 }));
+    expect(look().alarm).toBe(6);
+    expect(stored('runs').rules[0].result).toBeNull();
+  });
+
+  test('a whole span missed is noted on its row, with no offer', async () => {
+    const { phone, stored } = await setUp({ schedules: [NIGHT] });
+    await phone.powerOff();
+    await phone.advanceTo(jan(12, '08:00'));
+    await phone.powerOn();
+    expect(stored('runs').rules[0].result).toMatchObject({
+      status: 'missed',
+      at: jan(11, '22:00'),
+    });
+    expect(phone.state.tray).toEqual({});
+  });
+});
+
+describe('edits', () => {
+  test('a finished once rule that is switched back on takes the next date', async () => {
+    const { phone, act, stored } = await setUp({ schedules: [{ ...LOUDER, repeat: 'once' }] });
+    await phone.advanceTo(jan(13, '12:00'));
+    expect(stored('schedules')[0]).toMatchObject({
+      enabled: false,
+      dates: ['2027-01-11'],
+      nextRunAt: null,
+    });
+    await act((actions) => actions.saveSchedule({ id: 'louder', enabled: true }));
+    expect(stored('schedules')[0]).toMatchObject({ enabled: true, dates: ['2027-01-14'] });
+  });
+
+  test.each([
+    ['switching off', (actions) => actions.saveSchedule({ id: 'office', enabled: false })],
+    [
+      'moving the start ahead',
+      (actions) => actions.saveSchedule({ id: 'office', startMinute: 720 }),
+    ],
+    ['deleting the rule', (actions) => actions.deleteSchedule('office')],
+    ['deleting the end profile', (actions) => actions.deleteProfile('home')],
+  ])('%s ends the span without its end profile', async (_, edit) => {
+    const { phone, act, look } = await setUp({
+      profiles: [WORK, HOME],
+      schedules: [{ ...OFFICE, revertProfileId: 'home' }],
+    });
+    await phone.advanceTo(jan(11, '10:00'));
+    await act(edit);
+    expect(look()).toMatchObject({ ...AS_SHIPPED, profile: null });
+  });
+
+  test('another profile takes over at once, and the end still returns to before', async () => {
+    const { phone, act, look } = await setUp({ profiles: [WORK, MEETING], schedules: [OFFICE] });
+    await phone.advanceTo(jan(11, '10:00'));
+    await act((actions) => actions.saveSchedule({ id: 'office', profileId: 'meeting' }));
+    expect(look()).toMatchObject({ ringer: 'vibrate', profile: 'meeting' });
+    await phone.advanceTo(jan(11, '17:00'));
+    expect(look()).toMatchObject(AS_SHIPPED);
+  });
+
+  test('Do Not Disturb added to the span’s own profile, and tapped, ends with the span', async () => {
+    const { phone, act, look } = await setUp({ profiles: [WORK], schedules: [OFFICE] });
+    await phone.advanceTo(jan(11, '10:00'));
+    await act((actions) => actions.saveProfile({ id: 'work', dndMode: 'priority' }));
+    await act((actions) => actions.applyProfile('work'));
+    expect(look().dnd).toBe('priority');
+    await phone.advanceTo(jan(11, '17:00'));
+    expect(look()).toMatchObject(AS_SHIPPED);
+  });
+
+  test('a Do Not Disturb mode chosen inside a span outlasts it', async () => {
+    const { phone, act, look } = await setUp({ profiles: [SLEEP], schedules: [BED] });
+    await phone.advanceTo(jan(11, '23:00'));
+    await act((actions) => actions.chooseDnd('priority'));
+    await phone.advanceTo(jan(12, '07:00'));
+    expect(look()).toMatchObject({ ...AS_SHIPPED, dnd: 'priority' });
+  });
+});
+
+describe('the persistent notification', () => {
+  test('follows the schedule, and pauses and resumes it with the app closed', async () => {
+    const { phone, act, look } = await setUp({ profiles: [HOME], schedules: [NIGHT] });
+    await act((actions) => actions.applyProfile('home'));
+    expect(phone.state.service.title).toBe('Next: Silent, Mon 22:00');
+    await phone.advanceTo(jan(11, '23:00'));
+    expect(phone.state.service).toMatchObject({
+      title: 'Silent until 07:00, then Home',
+      actions: [{ title: 'Pause schedules' }],
+    });
+
+    await phone.pressServiceAction(phone.state.service.actions[0].id);
+    expect(look()).toMatchObject({ ringer: 'normal', nextAlarm: null });
+    expect(phone.state.service).toMatchObject({
+      title: 'Schedules paused',
+      actions: [{ title: 'Resume' }],
+    });
+    await phone.pressServiceAction(phone.state.service.actions[0].id);
+    expect(look().ringer).toBe('silent');
+  });
+
+  test.each([
+    [{ ringer: 'silent' }, 'Silent until 07:00, then still silent'],
+    [{ ringer: 'vibrate' }, 'Silent until 07:00, then vibrate'],
+    [{ policyAccess: false }, 'Vibrate until 07:00, then sound on'],
+  ])('on a phone with %j says "%s"', async (fields, title) => {
+    const { phone } = await setUp({ phone: fields, schedules: [NIGHT] });
+    await phone.advanceTo(jan(11, '23:00'));
+    expect(phone.state.service.title).toBe(title);
+  });
+
+  test('says what the ringer is waiting for', async () => {
+    const { phone } = await setUp({ schedules: [NIGHT] });
+    await phone.advanceTo(jan(11, '23:00'));
+    await phone.setByHand({ dnd: 'priority' });
+    await phone.advanceTo(jan(12, '07:00'));
+    expect(phone.state.service.body).toBe(
+      'Waiting to set the ringer: Do Not Disturb was turned on outside the app',
+    );
+  });
+});
+
+describe('change notices', () => {
+  test('come quietly for a change made in the background, with the name as typed', async () => {
+    const name = '<b>会議</b> & 🎧 %s';
+    const { phone } = await setUp({ profiles: [{ ...WORK, name }], schedules: [OFFICE] });
+    await phone.advanceTo(jan(11, '09:00'));
+    expect(phone.state.tray.change).toMatchObject({
+      title: `${name} applied by a schedule`,
+      quiet: true,
+    });
+    expect(phone.state.tile.label).toBe(name);
+    expect(phone.state.service.title).toContain(name);
+  });
+
+  test.each([
+    ['in front', ({ act }) => act((actions) => actions.applyProfile('work')), '08:30'],
+    [
+      'when switched off',
+      ({ act }) => act((actions) => actions.changeSettings({ notifyOnChange: false })),
+      '09:00',
+    ],
+    ['without permission', ({ phone }) => phone.setAccess('notifications', false), '09:00'],
+  ])('do not come %s', async (_, prepare, time) => {
+    const it = await setUp({ profiles: [WORK], schedules: [OFFICE] });
+    await prepare(it);
+    await it.phone.advanceTo(jan(11, time));
+    expect(it.look().profile).toBe('work');
+    expect(it.phone.state.tray).toEqual({});
+  });
+});
+
+test('the change log keeps the last 50 changes, newest first', async () => {
+  const { phone, stored } = await setUp({ profiles: [WORK], schedules: [OFFICE] });
+  await phone.advanceTo(Date.parse('2027-02-11T09:00:00Z'));
+  expect(stored('changeLog')).toHaveLength(50);
+  expect(stored('changeLog')[0]).toMatchObject({
+    at: '2027-02-11T09:00:00.000Z',
+    source: 'schedule',
+    profileId: 'work',
+  });
+});

@@ -1,0 +1,1 @@
+// Jest draws nothing, so style sheets load as this empty module.
