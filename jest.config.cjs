@@ -6,11 +6,24 @@ module.exports = {
       displayName: 'core',
       testMatch: ['<rootDir>/tests/core/*.test.js'],
       // Jest's sandbox makes each use of a global slow, and these tests play many thousands of wakes.
-      sandboxInjectedGlobals: ['Object', 'JSON', 'Math', 'Date', 'Map', 'Set', 'Promise', 'Number', 'Array'],
+      sandboxInjectedGlobals: [
+        'Object',
+        'JSON',
+        'Math',
+        'Date',
+        'Map',
+        'Set',
+        'Promise',
+        'Number',
+        'Array',
+      ],
       transformIgnorePatterns: ['/node_modules/(?!temporal-)'],
       // No React Native preset: everything below the screens must run on plain Node.
       transform: {
-        '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/transform-modules-commonjs'] }],
+        '\\.js$': [
+          'babel-jest',
+          { configFile: false, plugins: ['@babel/transform-modules-commonjs'] },
+        ],
       },
     },
     {
@@ -18,9 +31,16 @@ module.exports = {
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/tests/screens/*.test.jsx'],
       resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/nativeMocks.js'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/tests/support/nativeMocks.js',
+      ],
       moduleNameMapper: {
-        '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+        // Metro bundles its source too. The built copy has worklets that Reanimated 4 cannot read.
+        '^react-native-draggable-flatlist$':
+          '<rootDir>/node_modules/react-native-draggable-flatlist/src',
+        '^lucide-react-native/icons/(.*)$':
+          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
         '\\.css$': '<rootDir>/tests/support/noStyles.js',
       },
     },

@@ -24,5 +24,7 @@ const TONES = {
 
 export function Label({ variant = 'body', tone, className, ...props }) {
   const shade = tone ?? (variant === 'detail' ? 'secondary' : 'text');
-  return <Text className={clsx('min-w-0', VARIANTS[variant], TONES[shade], className)} {...props} />;
+  return (
+    <Text className={clsx('min-w-0', VARIANTS[variant], TONES[shade], className)} {...props} />
+  );
 }

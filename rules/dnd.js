@@ -20,6 +20,8 @@ export function mayBeIn(draft, mode) {
 export function narrowDnd(draft, { dnd, sharedDnd }) {
   const fits = (mode) => (sharedDnd ? mode === dnd : strictness(mode) <= strictness(dnd));
   const own = draft.ownDnd.filter(fits);
+  const userTookTheSwitch = sharedDnd && !own.length && !draft.ownDnd.includes('off');
+  if (userTookTheSwitch) draft.ringerDnd = [];
   draft.ownDnd = own.length ? own : ['off'];
   // On a shared switch the app's own mode covers the ringer's, which is still there underneath.
   if (!sharedDnd || ownDndOf(draft) === 'off') draft.ringerDnd = draft.ringerDnd.filter(fits);

@@ -44,7 +44,11 @@ export async function writeStream(job, write, stream) {
 export async function writeRinger(job, write) {
   const { mode } = write.value;
   const before = await readControl(job.audio, 'ringer');
-  if (mode === 'silent') return before.mode === 'silent' ? undefined : enterSilent(job, write);
+  if (mode === 'silent') {
+    // Under Do Not Disturb any ringer reads silent, so there the reading proves nothing.
+    const holds = before.mode === 'silent' && (job.dnd === 'off' || !job.hasAccess);
+    return holds ? undefined : enterSilent(job, write);
+  }
 
   if (job.dnd !== 'off') {
     // Only the ringer's own Do Not Disturb gets this far. Vibrate ends it without a sound.
@@ -113,7 +117,8 @@ export async function writeDnd(job, write) {
       : undefined;
 
   if (ledger.ownDnd.every((own) => own === mode)) return stillOn();
-  if (job.sharedDnd && isUsersDnd(ledger, job.dnd)) return { cause: 'usersDnd', retry: true };
+  const theirs = isUsersDnd(ledger, job.dnd) || job.failed.get('ringer')?.cause === 'usersDnd';
+  if (job.sharedDnd && theirs) return { cause: 'usersDnd', retry: true };
   if (mode !== 'off' && !job.stored && mode !== job.ownDndBefore) {
     return { cause: 'storage', retry: true };
   }

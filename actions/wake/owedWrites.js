@@ -52,8 +52,8 @@ export async function makeOwedWrites(ledger, { audio, ranges, status, stored, st
 
   const writes = { ...job.ledger.owed };
   for (const stream of STREAM_CONTROLS) await attempt(job, stream, writeStream);
-  await attempt(job, 'ringer', writeRinger);
   await noteAlarmLevel(job);
+  await attempt(job, 'ringer', writeRinger);
   narrowDnd(job.ledger, job);
   await attempt(job, 'dnd', writeDnd);
 
@@ -87,8 +87,9 @@ async function liftOwnDnd(job) {
   const undoesSilent = liftUndoesSilent(job);
   if (!ledger.owed.dnd) owe(ledger, { dnd: ownDndOf(ledger) }, 'return');
   if (undoesSilent && !ledger.owed.ringer) owe(ledger, { ringer: SILENT }, 'return');
+  if (undoesSilent && lacksPrevious(ledger, 'ringer')) ledger.previous.ringer = SILENT;
   mayBeIn(ledger, 'off');
-  await record(job, undoesSilent && lacksPrevious(ledger, 'ringer') ? { ringer: SILENT } : {});
+  await record(job);
   if (!mustLift(job)) return;
 
   if (undoesSilent) await audio.setRinger('vibrate');
@@ -126,7 +127,7 @@ async function recordIntentions(job) {
   await record(job, readings, aboutToBe);
 }
 
-async function record(job, readings, aboutToBe = {}) {
+async function record(job, readings = {}, aboutToBe = {}) {
   const previous = { ...job.ledger.previous, ...readings };
   job.stored &&= await job.store(draftOf({ ...job.ledger, previous, ...aboutToBe }));
   if (job.stored) job.ledger.previous = previous;

@@ -1,0 +1,137 @@
+import { AS_SHIPPED, BED, isAudioWrite, jan, recordCalls, setUp, SLEEP } from '../support/world.js';
+
+const snackbarAfter = ({ act }, change) =>
+  act(async (actions, { messages }) => {
+    await change(actions);
+    return messages.getState().snackbar?.title;
+  });
+
+describe('the master slider', () => {
+  test('scales from the start of the drag, so away and back loses nothing', async () => {
+    const { act, look } = await setUp();
+    await act(async (actions) => {
+      const moveTo = actions.grabMaster();
+      await moveTo(0.4);
+      expect(look()).toMatchObject({ media: 5, ring: 2, notification: 2, alarm: 3, call: 1 });
+      await moveTo(0);
+      expect(look()).toMatchObject({ media: 0, ringer: 'vibrate', alarm: 1, call: 1 });
+      await moveTo(5 / 6);
+    });
+    expect(look()).toMatchObject(AS_SHIPPED);
+  });
+
+  test('from 0 sets each stream to that share of its default', async () => {
+    const { act, look } = await setUp();
+    await act(async (actions) => {
+      await actions.grabMaster()(0);
+      await actions.grabMaster()(0.5);
+    });
+    expect(look()).toMatchObject({
+      media: 5,
+      ring: 3,
+      notification: 2,
+      alarm: 3,
+      call: 2,
+      ringer: 'normal',
+    });
+  });
+});
+
+test('a drag writes only the steps that changed, plays few tones and stores nothing', async () => {
+  const { phone, act } = await setUp();
+  await act(async (actions) => {
+    const calls = recordCalls(phone);
+    for (const level of [10, 9, 9, 8]) await actions.setLevel('media', level);
+    await Promise.all([7, 6, 5].map((level) => actions.setLevel('media', level)));
+    expect(calls.filter(isAudioWrite).map((call) => call[2])).toEqual([9, 8, 5]);
+    expect(calls.filter(([name]) => name === 'playTone' || name === 'multiSet')).toEqual([
+      ['playTone', 'media'],
+    ]);
+  });
+});
+
+test.each([
+  ['during a call', (phone) => (phone.state.audio.inCall = true)],
+  ['under Do Not Disturb', (phone) => phone.setByHand({ dnd: 'priority' })],
+])('no tone plays %s', async (_, prepare) => {
+  const { phone, act, look } = await setUp();
+  await prepare(phone);
+  await act((actions) => actions.setLevel('media', 3));
+  expect([look().media, phone.running().lastTone]).toEqual([3, undefined]);
+});
+
+test('mute goes to the stream’s minimum and back to its last level', async () => {
+  const { act, look } = await setUp();
+  await act(async (actions) => {
+    await actions.setLevel('alarm', 4);
+    await actions.toggleMute('alarm');
+    expect(look().alarm).toBe(1);
+    await actions.toggleMute('alarm');
+  });
+  expect(look().alarm).toBe(4);
+});
+
+test.each([
+  [{ dnd: 'priority' }, 'ring', 'Turn off Do Not Disturb to change ringtone'],
+  [{ dnd: 'total' }, 'alarm', 'Turn off Do Not Disturb to change media and alarm volume'],
+  [{ ringer: 'vibrate' }, 'notification', 'Turn up the ringtone to hear notifications'],
+])('with %j, moving %s says "%s"', async (byHand, stream, message) => {
+  const it = await setUp();
+  await it.phone.setByHand(byHand);
+  const before = it.look();
+  expect(await snackbarAfter(it, (actions) => actions.setLevel(stream, 2))).toBe(message);
+  expect(it.look()).toEqual(before);
+});
+
+test('defaults found on a quiet phone still ring', async () => {
+  const { stored } = await setUp({ phone: { ringer: 'vibrate' } });
+  expect(stored('settings').defaultLevels).toEqual({
+    media: 10,
+    ring: 5,
+    notification: 5,
+    alarm: 6,
+    call: 3,
+  });
+});
+
+test('a profile saved under total silence does not keep the hidden alarm as 0', async () => {
+  const { phone, act, stored } = await setUp();
+  await phone.setByHand({ dnd: 'total' });
+  await act((actions) => actions.saveCurrentAsProfile());
+  expect(stored('profiles')[0]).toMatchObject({
+    levels: { alarm: 6, media: 10 },
+    dndMode: 'total',
+  });
+});
+
+describe('choosing Do Not Disturb off', () => {
+  test('says so when the user’s own stays on', async () => {
+    const { phone, act } = await setUp();
+    await phone.setByHand({ dnd: 'priority' });
+    const dialog = await act(async (actions, { messages }) => {
+      await actions.chooseDnd('off');
+      return messages.getState().dialogs[0];
+    });
+    expect(dialog).toMatchObject({ title: 'Do Not Disturb is still on', page: 'dnd' });
+  });
+
+  test('turns a shared switch off, whoever turned it on', async () => {
+    const { phone, act, look } = await setUp({ phone: { quirks: ['globalDnd'] } });
+    await phone.setByHand({ dnd: 'priority' });
+    await act((actions) => actions.chooseDnd('off'));
+    expect(look().dnd).toBe('off');
+  });
+
+  test('ends the one that silent turned on, without a sound', async () => {
+    const { phone, act, look } = await setUp({
+      phone: { quirks: ['silentTurnsDndOn'] },
+      profiles: [SLEEP],
+      schedules: [BED],
+    });
+    await phone.advanceTo(jan(11, '23:00'));
+    await act((actions) => actions.chooseDnd('off'));
+    expect(look()).toMatchObject({ dnd: 'off', ringer: 'vibrate' });
+    await phone.advanceTo(jan(12, '07:00'));
+    expect(look()).toMatchObject(AS_SHIPPED);
+  });
+});

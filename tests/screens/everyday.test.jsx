@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+import { LevelSlider } from '../../components/LevelSlider.jsx';
+import { openApp } from '../support/screens.jsx';
+import { AS_SHIPPED, failCalls, HOME, WORK } from '../support/world.js';
+
+jest.mock('../../components/LevelSlider.jsx', () => ({
+  LevelSlider: jest.fn(jest.requireActual('../../components/LevelSlider.jsx').LevelSlider),
+}));
+
+const shows = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+
+test('onboarding notices a grant, and skipping leaves a banner and Do Not Disturb disabled', async () => {
+  const nothingAllowed = ({ access }) =>
+    Object.assign(access, { policy: false, exactAlarms: false, notifications: false });
+  const user = await openApp({ onboarded: false, prepare: nothingAllowed });
+  await user.press('Allow: Notifications');
+  await user.press('Allow: Exact alarms');
+  await user.happen(() => user.phone.setAccess('exactAlarms', true));
+  expect(screen.getByLabelText('Notifications allowed')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Exact alarms allowed')).toBeOnTheScreen();
+  await user.press('Skip for now');
+  shows('Silent and Do Not Disturb need Do Not Disturb access.');
+  expect(user.find('Priority', 'radio')).toBeDisabled();
+});
+
+test('Home follows outside changes, and restores the defaults', async () => {
+  const user = await openApp({ profiles: [WORK] });
+  await user.tab('Profiles');
+  await user.press('Apply Work');
+  await user.tab('Home');
+  await user.happen(() => user.phone.setByHand({ media: 9 }));
+  shows('Work (changed)');
+  expect(user.labelled('Media').props['aria-valuetext']).toBe('9 / 15');
+  await user.drag('Master', 30);
+  await user.press('Mute Ringtone');
+  expect(user.look()).toMatchObject({ media: 4, ringer: 'vibrate' });
+  await user.press('Restore defaults');
+  expect(user.look()).toMatchObject(AS_SHIPPED);
+});
+
+test('a refused slider says why and goes back', async () => {
+  const user = await openApp();
+  await user.choose('Priority');
+  await user.drag('Ringtone', 6);
+  shows('Turn off Do Not Disturb to change ringtone');
+  expect(user.labelled('Ringtone').props['aria-valuenow']).toBe(0);
+});
+
+test('dragging a slider draws no other stream’s row', async () => {
+  const user = await openApp();
+  LevelSlider.mockClear();
+  await user.drag('Media', 9, 8, 7);
+  expect(new Set(LevelSlider.mock.calls.map(([{ name }]) => name))).toEqual(new Set(['Media']));
+});
+
+test('a profile is edited, renamed, duplicated and reordered', async () => {
+  const name = '<i>会議</i> 🎧';
+  const user = await openApp({ premium: true, profiles: [HOME, WORK] });
+  await user.tab('Profiles');
+  const menu = async (profile, item) => {
+    await user.press(`More for ${profile}`);
+    await user.press(item);
+  };
+  await menu('Work', 'Edit');
+  await user.press('Use current levels');
+  await user.drag('Alarm', 7);
+  await user.choose('Vocal');
+  await user.press('Save');
+  await menu('Work', 'Rename');
+  await user.type('Name', ' ');
+  await user.press('Save');
+  shows('Enter a name');
+  await user.type('Name', name);
+  await user.press('Save');
+  await menu('Home', 'Duplicate');
+  await menu(name, 'Reorder');
+  await user.press(`Move up: ${name}`);
+  await user.press('Done');
+  expect(user.stored('profiles')).toMatchObject([
+    { name, levels: { media: 10, alarm: 7 }, eqPresetId: 'vocal' },
+    { name: 'Home' },
+    { name: 'Home 2' },
+  ]);
+});
+
+test('a save that fails says so and keeps what was typed', async () => {
+  const user = await openApp();
+  await user.tab('Profiles');
+  await user.press('New profile');
+  await user.type('Name', 'Gym');
+  failCalls(user.phone, 'multiSet');
+  await user.press('Save');
+  shows('Could not save');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Gym');
+});
+
+test('Settings stores its choices and lists recent changes', async () => {
+  const user = await openApp({ profiles: [HOME] });
+  await user.tab('Profiles');
+  await user.press('Apply Home');
+  await user.tab('Settings');
+  await user.choose('Dark');
+  await user.press('Haptics', 'switch');
+  await user.press(/^Default levels/);
+  await user.drag('Media', 3);
+  await user.press('Back');
+  expect(user.stored('settings')).toMatchObject({
+    theme: 'dark',
+    haptics: false,
+    defaultLevels: { media: 3 },
+  });
+  expect(user.look().media).toBe(12);
+  await user.press(/^Recent changes/);
+  shows('Home applied by you');
+});

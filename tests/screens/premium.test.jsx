@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+import { playPurchase } from '../../device/simulated/playStore.js';
+import { openApp } from '../support/screens.jsx';
+
+const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+
+test('a slow store shows a spinner, then "Store unreachable" after 15 seconds', async () => {
+  const user = await openApp();
+  const { state } = user.phone;
+  const before = user.stored('entitlement');
+  await user.press(/^Equalizer/);
+  shows(/^7 days free, then \$1.99 every month/);
+  state.play.answer = 'slow';
+  await user.press('Start 7-day free trial');
+  await user.happen(() => user.phone.advanceTo(state.now + 14_999));
+  expect(screen.getByLabelText('Waiting for the store')).toBeOnTheScreen();
+  await user.happen(() => user.phone.advanceTo(state.now + 1));
+  shows('Store unreachable');
+  expect(user.stored('entitlement')).toEqual(before);
+});
+
+test('offline the Paywall says so, and once online a restore closes it', async () => {
+  const user = await openApp({ prepare: (state) => (state.online = false) });
+  await user.tab('Settings');
+  await user.press('Volume gestures', 'switch');
+  shows('Store unreachable');
+  await user.happen(() => user.phone.setOnline(true));
+  await user.press('Try again');
+  await user.press('Restore purchase');
+  shows('This Google account has no Premium purchase.');
+  user.phone.state.play.purchase = playPurchase(0);
+  await user.press('Restore purchase');
+  expect(user.find(/^Your plan/)).toHaveTextContent(/Premium is active/);
+});
+
+test('the boost waits for the hearing warning, and a custom sound becomes a preset', async () => {
+  const user = await openApp({ premium: true });
+  await user.press(/^Equalizer/);
+  await user.fire(user.labelled('60 Hz'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await user.drag('Volume boost', 300);
+  shows('Protect your hearing');
+  expect(user.phone.running().effects.loudness).toBe(0);
+  await user.press('Use boost');
+  await user.press('Save as a preset');
+  await user.type('Name', 'Mine');
+  await user.press('Save');
+  expect(user.find('Mine', 'radio')).toBeChecked();
+  expect(user.phone.running().effects).toEqual({
+    bandGains: [100, 0, 0, 0, 0],
+    bassBoost: 0,
+    loudness: 300,
+  });
+});
+
+test('a phone that refuses effects says so', async () => {
+  const user = await openApp({
+    premium: true,
+    prepare: (state) => (state.quirks = ['refusesEffects']),
+  });
+  await user.press(/^Equalizer/);
+  shows(/^This phone refused the equalizer/);
+});
+
+test('gestures ask for their permission, and start when it comes', async () => {
+  const user = await openApp({ premium: true, prepare: ({ access }) => (access.overlay = false) });
+  await user.tab('Settings');
+  await user.press('Volume gestures', 'switch');
+  expect([user.phone.state.lastOpened, user.phone.running().overlay]).toEqual(['overlay', null]);
+  await user.happen(() => user.phone.setAccess('overlay', true));
+  await user.choose('Left edge');
+  await user.drag('Sensitivity', 1);
+  expect(user.phone.running().overlay).toEqual({ edge: 'left', dpPerStep: 60 });
+});
