@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { Icon } from './Icon.jsx';
 import { Label } from './Label.jsx';
 import { Touchable } from './Touchable.jsx';

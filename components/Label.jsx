@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { Text } from 'react-native';
 
 const VARIANTS = {

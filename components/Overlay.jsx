@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { Themed } from './theme/Theme.jsx';
 

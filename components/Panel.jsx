@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 /** Groups rows or sliders on the section colour. */

@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Icon } from './Icon.jsx';
 import { Label } from './Label.jsx';

@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { TextInput, View } from 'react-native';
 import { FieldError } from './FieldError.jsx';
 import { Label } from './Label.jsx';

@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
 
 const RIPPLE = { color: 'rgba(128, 128, 128, 0.3)', foreground: true };

@@ -24,11 +24,6 @@ function Tick({ name, checked, onChange }) {
 export function SystemControls({ phone }) {
   const { state } = phone;
 
-  function setAccess(name, allowed) {
-    state.lastOpened = null;
-    phone.setAccess(name, allowed);
-  }
-
   return (
     <section>
       <h2>Android’s settings</h2>
@@ -38,7 +33,7 @@ export function SystemControls({ phone }) {
           key={name}
           name={title}
           checked={state.access[name]}
-          onChange={(on) => setAccess(name, on)}
+          onChange={(on) => phone.setAccess(name, on)}
         />
       ))}
       <Tick

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findConflicts, findOverlaps } from '../../rules/conflicts.js';
 import { createCatalogue } from '../../rules/controls.js';
 import { checkRecord, Profile, Schedule } from '../../rules/records.js';

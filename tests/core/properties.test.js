@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DAY, HOUR } from '../../rules/time.js';
 import { happen, happenings, PROFILE_IDS, SEEDED, world } from '../support/arbitraries.js';
 import { referenceRuns } from '../support/reference.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dateOfDay, dayOfDate } from '../../rules/time.js';
 
 export const SEEDED = { seed: 20270111, numRuns: 150 };

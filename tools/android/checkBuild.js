@@ -1,0 +1,100 @@
+// What can be known of the Android build without compiling it. Needs "expo export" and "expo prebuild".
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import { config } from '../../device/config.js';
+import { bytecodeBytes, describeBundle, isInterfaceModule } from './bundle.js';
+
+const BYTECODE_LIMIT = 4_500_000;
+const MODULE = 'modules/volume-control/android/src/main';
+// docs/android.md says which feature uses each.
+const PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_NOTIFICATION_POLICY',
+  'BILLING',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_SPECIAL_USE',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+  'WAKE_LOCK',
+];
+
+const read = (path) => readFileSync(path, 'utf8');
+const tagsIn = (xml, name) => xml.match(new RegExp(`<(${name})\\s[^>]*>`, 'g')) ?? [];
+const nameOf = (tag) => /android:name="([^"]+)"/.exec(tag)[1];
+
+function autolink(command) {
+  const cli = 'node_modules/expo/bin/autolinking';
+  return JSON.parse(
+    execFileSync(process.execPath, [cli, command, '--platform', 'android', '--json']),
+  );
+}
+
+const projects = autolink('resolve').modules.flatMap((linked) => linked.projects);
+const classes = projects.flatMap((project) => project.modules.map((one) => one.classifier));
+assert.ok(
+  classes.includes('expo.modules.volumecontrol.VolumeControlModule'),
+  'The module is not linked',
+);
+
+const moduleManifest = read(`${MODULE}/AndroidManifest.xml`);
+const components = tagsIn(moduleManifest, 'service|receiver|activity');
+assert.deepEqual(
+  components.map((tag) => nameOf(tag).split('.').at(-1)),
+  ['VolumeService', 'WakeReceiver', 'ProfileTileService', 'TileWakeActivity'],
+);
+for (const tag of components) {
+  assert.ok(
+    existsSync(`${MODULE}/java/${nameOf(tag).replaceAll('.', '/')}.kt`),
+    `No class for ${tag}`,
+  );
+  assert.match(tag, /exported="false"|BIND_QUICK_SETTINGS_TILE/, `Other apps can reach ${tag}`);
+}
+for (const needed of [
+  'foregroundServiceType="specialUse"',
+  'PROPERTY_SPECIAL_USE_FGS_SUBTYPE',
+  'action.BOOT_COMPLETED',
+  'MY_PACKAGE_REPLACED',
+  'TIME_SET',
+  'TIMEZONE_CHANGED',
+  'SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED',
+]) {
+  assert.ok(moduleManifest.includes(needed), `The module's manifest lacks ${needed}`);
+}
+
+const appManifest = read('android/app/src/main/AndroidManifest.xml');
+assert.match(appManifest, /android:allowBackup="false"/);
+assert.ok(
+  read('android/app/build.gradle').includes(`'${config.packageName}'`),
+  'device/config.js names another package',
+);
+
+const reactLibraries = Object.values(autolink('react-native-config').dependencies).map(
+  ({ platforms }) => platforms.android,
+);
+const manifests = [...projects, ...reactLibraries]
+  .map(({ sourceDir }) => `${sourceDir}/src/main/AndroidManifest.xml`)
+  .filter(existsSync)
+  .map(read);
+const requests = tagsIn([appManifest, ...manifests].join(), 'uses-permission');
+const blocked = requests.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
+const asked = new Set(requests.map(nameOf).filter((name) => !blocked.includes(name)));
+assert.deepEqual([...asked].map((name) => name.split('.').at(-1)).sort(), PERMISSIONS);
+
+const { all, background } = describeBundle();
+assert.deepEqual(
+  all.filter((path) => /^\/(device\/simulated|preview|tools)\//.test(path)),
+  [],
+);
+assert.ok(background.includes('/actions/wake/wake.js'), 'The background task is not in the bundle');
+assert.deepEqual(background.filter(isInterfaceModule), []);
+assert.ok(bytecodeBytes() <= BYTECODE_LIMIT, `The bytecode is ${bytecodeBytes()} bytes`);
+
+console.log(
+  `Android: module linked, ${asked.size} permissions, ${bytecodeBytes()} bytes of bytecode`,
+);
