@@ -3,7 +3,8 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { config } from '../../device/config.js';
-import { bytecodeBytes, describeBundle, isInterfaceModule } from './bundle.js';
+import { bytecodeBytes, exportBundle, isInterfaceModule } from './bundle.js';
+import { wakeBundle } from './wakeBundle.js';
 
 const BYTECODE_LIMIT = 4_500_000;
 const MODULE = 'modules/volume-control/android/src/main';
@@ -86,13 +87,14 @@ const blocked = requests.filter((tag) => tag.includes('tools:node="remove"')).ma
 const asked = new Set(requests.map(nameOf).filter((name) => !blocked.includes(name)));
 assert.deepEqual([...asked].map((name) => name.split('.').at(-1)).sort(), PERMISSIONS);
 
-const { all, background } = describeBundle();
+const bundle = exportBundle();
 assert.deepEqual(
-  all.filter((path) => /^\/(device\/simulated|preview|tools)\//.test(path)),
+  bundle.paths.filter((path) => /^\/(device\/simulated|preview|tools)\//.test(path)),
   [],
 );
-assert.ok(background.includes('/actions/wake/wake.js'), 'The background task is not in the bundle');
-assert.deepEqual(background.filter(isInterfaceModule), []);
+const { loaded, after } = await wakeBundle(bundle);
+assert.deepEqual([after.ringer, after.nextAlarm], ['silent', '2027-01-12T07:00:00Z']);
+assert.deepEqual(loaded.filter(isInterfaceModule), []);
 assert.ok(bytecodeBytes() <= BYTECODE_LIMIT, `The bytecode is ${bytecodeBytes()} bytes`);
 
 console.log(
