@@ -44,6 +44,7 @@ export function createPhone({ native, storage, tray, iap, files, system, time })
       hide: () => native.hideOverlay(),
     },
     tile: { show: ({ label, active, link }) => native.setTile(label, active, link) },
+    // Node and Metro disagree on where this CommonJS package's default export is.
     newId: () => (uuid.default ?? uuid).v4(),
   };
 }

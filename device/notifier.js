@@ -7,21 +7,24 @@ export const SERVICE_NOTIFICATION = 'service';
 export const CHANGE_NOTIFICATION = 'change';
 
 export function createNotifier(native, tray) {
-  async function show(id, title, body, actions = []) {
-    const allowed = await tray.isAllowed();
+  async function post(id, title, body, actions) {
     if (id === SERVICE_NOTIFICATION) {
       // The service is needed even where its notification is hidden.
       const start = native.startService(title, body, actions);
-      return !(await refusalOf(start, NativeError.serviceRefused)) && allowed;
+      return !(await refusalOf(start, NativeError.serviceRefused)) && tray.isAllowed();
     }
-    if (allowed)
-      await tray.present({ id, title, body, actions, quiet: id === CHANGE_NOTIFICATION });
-    return allowed;
+    if (!(await tray.isAllowed())) return false;
+    await tray.present({ id, title, body, actions, quiet: id === CHANGE_NOTIFICATION });
+    return true;
   }
 
+  const remove = (id) => (id === SERVICE_NOTIFICATION ? native.stopService() : tray.dismiss(id));
+
+  // Neither rejects: a notification that fails must not stop a wake from giving the phone back.
   return {
-    show,
-    cancel: (id) => (id === SERVICE_NOTIFICATION ? native.stopService() : tray.dismiss(id)),
+    /** Resolves to whether it is shown. */
+    show: (id, title, body, actions = []) => post(id, title, body, actions).catch(() => false),
+    cancel: (id) => remove(id).catch(() => {}),
     requestPermission: () => tray.requestPermission(),
     isAllowed: () => tray.isAllowed(),
     /** Buttons on notifications other than the persistent one, whose buttons arrive as wakes. */

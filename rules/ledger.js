@@ -18,7 +18,7 @@ export function draftOf(ledger) {
 export const holds = (span, control) =>
   span.controls.includes(control) && !span.taken.includes(control);
 
-export const holderOf = (ledger, control) => ledger.spans.findLast((span) => holds(span, control));
+const holderOf = (ledger, control) => ledger.spans.findLast((span) => holds(span, control));
 
 export const lacksPrevious = (ledger, control) =>
   !(control in ledger.previous) && holderOf(ledger, control) !== undefined;

@@ -7,9 +7,9 @@ import { isDate, MINUTES_PER_DAY } from './time.js';
 // The rules for each record, declared once for the editors, storage, backups and scenario files.
 
 export const NAME_LIMIT = 30;
-export const LABEL_LIMIT = 60;
-export const DATES_LIMIT = 366;
-export const INTERVAL_LIMIT = 366;
+const LABEL_LIMIT = 60;
+const DATES_LIMIT = 366;
+const INTERVAL_LIMIT = 366;
 export const ACTIONS = ['applyProfile', 'silence', 'alarmVolume', 'dndOn', 'dndOff'];
 export const REPEATS = ['once', 'daily', 'weekdays', 'custom'];
 

@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { STORED_KEYS } from './storedKeys.js';
 
 const FORMAT_VERSION = 1;
-// Android cannot read back a row of more than 2 MB, so a larger value would be lost once written.
-const VALUE_LENGTH_LIMIT = 1_000_000;
+// Android cannot read back a row of more than 2 MB. Edits stop well short, as run times add to it.
+const EDIT_LENGTH_LIMIT = 1_000_000;
 const KEYS = Object.keys(STORED_KEYS);
 
 export class StorageError extends Error {
@@ -66,11 +66,12 @@ export function createDatabase(storage) {
   }
 
   /** Stores what differs in one write, then shows it. Throws a StorageError and changes nothing. */
-  async function save(data) {
+  async function save(data, lengthLimit = EDIT_LENGTH_LIMIT) {
     const next = byKey((key) => {
       if (data[key] === stored[key].value) return stored[key];
       const text = encode(data[key]);
-      if (text.length > VALUE_LENGTH_LIMIT) throw new StorageError('tooLarge');
+      if (text.length > Math.max(lengthLimit, stored[key].text.length))
+        throw new StorageError('tooLarge');
       return text === stored[key].text ? stored[key] : { value: data[key], text };
     });
     const changed = KEYS.filter((key) => next[key] !== stored[key]);
@@ -91,7 +92,7 @@ export function createDatabase(storage) {
    */
   async function keep(data) {
     try {
-      await save(data);
+      await save(data, Infinity);
       return true;
     } catch {
       show(data);

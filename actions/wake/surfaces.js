@@ -5,9 +5,9 @@ import { allowances, trialEnd } from '../../rules/premium.js';
 import { problemLines } from '../../rules/scheduleText.js';
 import { EFFECTS_REFUSED } from '../messages.js';
 
-export const PROFILES_LINK = 'volumeprofiles://profiles';
+const PROFILES_LINK = 'volumeprofiles://profiles';
 export const PAUSE = { id: 'pause', title: 'Pause schedules' };
-export const RESUME = { id: 'resume', title: 'Resume' };
+const RESUME = { id: 'resume', title: 'Resume' };
 
 /** Sensitivity 1 to 10 as the finger's travel for one volume step: 60 dp down to 6. */
 const dpPerStep = (sensitivity) => 66 - 6 * sensitivity;

@@ -12,7 +12,7 @@ import { createSurfaces } from './surfaces.js';
 
 /**
  * The one routine behind every alarm, broadcast, tap and edit. It resolves to whether the edit
- * was made, and never rejects.
+ * was made. A failure is told to the user and retried.
  *   edit(data, moment)  a change by the user, made after catching up with the clock
  *   unsavedIsFine       the edit is a choice of volumes, which counts even if it cannot be stored
  *   reason              why Android woke the app
@@ -124,7 +124,8 @@ export function createWake(context) {
       );
     }
     if (phone.system.isInFront()) {
-      await reader.readAccess();
+      // The screens wait for this, and can do without knowing the permissions.
+      await reader.readAccess().catch((error) => tell(failureMessage(error)));
       await reader.readAudio();
       stores.moment.setState(reader.readMoment(), true);
     }

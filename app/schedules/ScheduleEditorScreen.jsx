@@ -30,7 +30,11 @@ const NEW_RULE = {
 };
 
 /** The fields that the user edits. A wake may change the others while the editor is open. */
-const draftOf = (rule) => Object.fromEntries(Object.keys(NEW_RULE).map((key) => [key, rule[key]]));
+function draftOf(rule) {
+  const draft = Object.fromEntries(Object.keys(NEW_RULE).map((key) => [key, rule[key]]));
+  const needsNewDate = rule.repeat === 'once' && !rule.enabled;
+  return needsNewDate ? { ...draft, dates: [] } : draft;
+}
 
 export function ScheduleEditorScreen({ route }) {
   const id = route.params?.id;

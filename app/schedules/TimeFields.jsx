@@ -15,9 +15,9 @@ export function TimeFields({ draft, errors, change }) {
     { value: null, title: 'Go back to before' },
     ...useProfileOptions().map((option) => ({ ...option, label: `Then ${option.title}` })),
   ];
-  // A `once` rule with new times is dated afresh. Naming the end also clears its error.
+  // A `once` rule with new times is meant to run. Naming the end also clears its error.
   const changeTimes = (times) =>
-    change({ endMinute, ...times, ...(draft.repeat === 'once' && { dates: [] }) });
+    change({ endMinute, ...times, ...(draft.repeat === 'once' && { dates: [], enabled: true }) });
 
   return (
     <>

@@ -10,6 +10,7 @@ import { ProfilesScreen } from '../profiles/ProfilesScreen.jsx';
 import { SchedulesScreen } from '../schedules/SchedulesScreen.jsx';
 import { SettingsScreen } from '../settings/SettingsScreen.jsx';
 import { ScheduleCard } from './ScheduleCard.jsx';
+import { UnreadNotice } from './UnreadNotice.jsx';
 
 const Tab = createBottomTabNavigator();
 
@@ -22,6 +23,7 @@ const TABS = [
 
 const renderTabBar = (props) => (
   <>
+    <UnreadNotice />
     <ScheduleCard onPress={() => props.navigation.navigate('Schedules')} />
     <BottomTabBar {...props} />
   </>

@@ -179,3 +179,14 @@ test('alarms an hour late still start, run and end everything', async () => {
   await phone.advanceTo(jan(12, '08:00'));
   expect(look()).toMatchObject({ ...AS_SHIPPED, alarm: 7, wakes: 3 });
 });
+
+test('notifications that fail do not keep the phone silent', async () => {
+  const missed = { id: 'missed', action: 'alarmVolume', alarmLevel: 7, startMinute: 360 };
+  const { phone, look } = await setUp({ schedules: [NIGHT, missed] });
+  await phone.advanceTo(jan(12, '01:00'));
+  await phone.powerOff();
+  await phone.advanceTo(jan(12, '08:00'));
+  failCalls(phone, 'present');
+  await phone.powerOn();
+  expect(look()).toMatchObject({ ...AS_SHIPPED, nextAlarm: '2027-01-12T22:00:00Z' });
+});

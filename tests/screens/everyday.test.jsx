@@ -113,3 +113,27 @@ test('Settings stores its choices and lists recent changes', async () => {
   await user.press(/^Recent changes/);
   shows('Home applied by you');
 });
+
+test('a second try at refused notifications opens the system page', async () => {
+  const user = await openApp({
+    prepare: (state) => (state.grantsNotifications = state.access.notifications = false),
+  });
+  await user.tab('Settings');
+  await user.press('Allow: Notifications');
+  expect(user.phone.state.lastOpened).toBeNull();
+  await user.press('Allow: Notifications');
+  expect(user.phone.state.lastOpened).toBe('appInfo');
+});
+
+test('unreadable storage shows the tabs with a notice, and not a first launch', async () => {
+  const user = await openApp({ profiles: [HOME] });
+  await user.close();
+  const mend = failCalls(user.phone, 'multiGet');
+  await user.phone.kill();
+  await user.open();
+  await user.tab('Profiles');
+  shows(/could not be read, so it is not shown/);
+  mend();
+  await user.happen(() => user.phone.advanceTo(user.phone.state.alarms.retry.at));
+  expect(user.find('Apply Home')).toBeOnTheScreen();
+});

@@ -1,3 +1,0 @@
-import { testKillsWith } from '../support/killSuite.js';
-
-testKillsWith(['globalDnd', 'silentTurnsDndOn']);
