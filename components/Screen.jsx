@@ -40,7 +40,7 @@ export function Screen({ title, isTab = false, trailing, add, scrolls = true, ch
           <Label variant="header" role="heading" className="flex-1">
             {title}
           </Label>
-          {trailing}
+          {trailing && <View className="max-w-[40%]">{trailing}</View>}
         </View>
         <View className="flex-1">
           {scrolls ? (
