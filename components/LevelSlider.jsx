@@ -63,6 +63,8 @@ export function LevelSlider({
         </View>
         <Slider
           accessibilityLabel={name}
+          // Android's slider reads the first of these, and a browser's the rest.
+          accessibilityValue={{ text }}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={Math.max(min, shown)}

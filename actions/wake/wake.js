@@ -72,7 +72,7 @@ export function createWake(context) {
     return (await database.keep({ ...database.read(), ledger: done.ledger, runs })) && done.stored;
   }
 
-  async function run(request) {
+  async function run(request, onEdited) {
     const moment = reader.readMoment();
     const dndBefore = dndLeft;
     dndLeft = null;
@@ -88,7 +88,8 @@ export function createWake(context) {
 
     await load(moment);
     const before = database.read();
-    const { data, nextAt, edited = false } = await decide(request, moment, status);
+    const { data, nextAt, edited } = await decide(request, moment, status);
+    if (edited) onEdited();
     let stored;
     try {
       await announcer.offerMissedRun(before, data, moment);
@@ -99,14 +100,12 @@ export function createWake(context) {
       await scheduler.rearmAll(earliest(nextAt, surfaces.expiresAt()));
     }
     await (stored ? finish(status) : fail(storageMessage('write')));
-    return edited;
   }
 
   async function finish(status) {
     await scheduler.disarm('retry');
     failedWakes = 0;
     dndLeft = status.dnd;
-    return false;
   }
 
   /** The retry alarm stays armed. Its repeats do not tell the user again. */
@@ -117,7 +116,8 @@ export function createWake(context) {
   async function runSafely(request) {
     let edited = false;
     try {
-      edited = await run(request);
+      // An edit that is stored stays made, even if the phone then fails.
+      await run(request, () => (edited = true));
     } catch (error) {
       await fail(
         error instanceof StorageError ? storageMessage(error.reason) : failureMessage(error),

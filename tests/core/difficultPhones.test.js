@@ -190,3 +190,11 @@ test('notifications that fail do not keep the phone silent', async () => {
   await phone.powerOn();
   expect(look()).toMatchObject({ ...AS_SHIPPED, nextAlarm: '2027-01-12T22:00:00Z' });
 });
+
+test('a rule that is stored counts as saved even if the phone then fails', async () => {
+  const { phone, act, stored } = await setUp();
+  await phone.advanceTo(jan(11, '23:00'));
+  failCalls(phone, 'setRingerMode');
+  expect(await act((actions) => actions.saveSchedule(NIGHT))).toEqual({ saved: true });
+  expect(stored('schedules')).toHaveLength(1);
+});
