@@ -1,11 +1,12 @@
 import { AudioError } from '../device/audioControl.js';
+import { STREAM_CONTROLS } from '../rules/controls.js';
 import { clampLevel, firstDefaults, scaleLevels, STREAMS } from '../rules/levels.js';
 import { NO_POLICY_ACCESS, NOTIFICATION_MUTED, RING_BLOCKED, STREAM_BLOCKED } from './messages.js';
 import { writeLevel } from './wake/controlWriters.js';
 
 const TONE_INTERVAL = 200;
 // Ring goes last so that it wins on phones where ring and notification are one level.
-const WRITE_ORDER = ['media', 'alarm', 'call', 'notification', 'ring'];
+const WRITE_ORDER = [...STREAM_CONTROLS, 'notification', 'ring'];
 
 /** Sliders, mute and "Restore defaults". They change the phone and store nothing. */
 export function createVolumeActions({ phone, stores, reader, queue, tell }) {
@@ -15,8 +16,7 @@ export function createVolumeActions({ phone, stores, reader, queue, tell }) {
   let lastToneAt = -Infinity;
 
   const current = () => stores.audio.getState();
-  const defaultLevels = () =>
-    stores.settings.getState().defaultLevels ?? firstDefaults(current(), current().ranges);
+  const defaultLevels = () => stores.settings.getState().defaultLevels ?? firstDefaults(current());
 
   async function playTone(stream, dnd) {
     if (Math.abs(clock.now() - lastToneAt) < TONE_INTERVAL || dnd !== 'off') return;

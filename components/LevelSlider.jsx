@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
+import { Icon } from './Icon.jsx';
 import { Label } from './Label.jsx';
 import { useColors } from './theme/Theme.jsx';
 
@@ -17,6 +18,7 @@ export function LevelSlider({
   max,
   step = 1,
   describe,
+  icon,
   leading,
   onGrab,
   onMove,
@@ -52,6 +54,11 @@ export function LevelSlider({
 
   return (
     <View className="flex-row items-center gap-1">
+      {icon && (
+        <View className="w-12 items-center">
+          <Icon of={icon} />
+        </View>
+      )}
       {leading}
       <View className="flex-1">
         <View

@@ -1,8 +1,6 @@
-import { View } from 'react-native';
 import { STREAMS } from '../rules/levels.js';
 import { STREAM_NAMES } from '../rules/volumeText.js';
 import { useData } from './appContext.js';
-import { Icon } from './Icon.jsx';
 import { LevelSlider } from './LevelSlider.jsx';
 import { Panel } from './Panel.jsx';
 import { STREAM_ICONS } from './streamIcons.js';
@@ -18,11 +16,7 @@ export function LevelsPanel({ levels, streams = STREAMS, onChange }) {
           name={STREAM_NAMES[stream]}
           value={levels[stream]}
           {...ranges[stream]}
-          leading={
-            <View className="w-12 items-center">
-              <Icon of={STREAM_ICONS[stream].on} />
-            </View>
-          }
+          icon={STREAM_ICONS[stream].on}
           onRelease={(level) => onChange(stream, level)}
         />
       ))}

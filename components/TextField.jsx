@@ -5,13 +5,12 @@ import { Label } from './Label.jsx';
 import { useColors } from './theme/Theme.jsx';
 
 export function TextField({ label, error, ...props }) {
-  const { secondary, accent } = useColors();
+  const { accent } = useColors();
   return (
     <View className="gap-1">
       <Label variant="detail">{label}</Label>
       <TextInput
         aria-label={label}
-        placeholderTextColor={secondary}
         cursorColor={accent}
         className={clsx(
           'min-h-12 rounded-12 border px-3 font-regular text-16 text-text',

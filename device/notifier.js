@@ -1,6 +1,3 @@
-import { NativeError } from '../modules/volume-control/contract.js';
-import { refusalOf } from './refusalOf.js';
-
 /** The persistent notification. Showing it keeps the background service up; cancelling stops it. */
 export const SERVICE_NOTIFICATION = 'service';
 /** The notice of a change, which makes no sound. */
@@ -10,8 +7,8 @@ export function createNotifier(native, tray) {
   async function post(id, title, body, actions) {
     if (id === SERVICE_NOTIFICATION) {
       // The service is needed even where its notification is hidden.
-      const start = native.startService(title, body, actions);
-      return !(await refusalOf(start, NativeError.serviceRefused)) && tray.isAllowed();
+      await native.startService(title, body, actions);
+      return tray.isAllowed();
     }
     if (!(await tray.isAllowed())) return false;
     await tray.present({ id, title, body, actions, quiet: id === CHANGE_NOTIFICATION });

@@ -13,8 +13,7 @@ export function advance(data, moment) {
   const runnable = (rule) => rule.enabled && !catalogue.lacksProfile(rule);
   const running = data.settings.schedulesPaused ? [] : data.schedules.filter(runnable);
   const progress = new Map(data.runs.rules.map((entry) => [entry.id, entry]));
-  const nextDays = new Map(data.runs.rules.map((entry) => [entry.id, entry.nextDay]));
-  const { events, nextRuns, nextAt } = readAgenda(running, data.ledger.spans, nextDays, moment);
+  const { events, nextRuns, nextAt } = readAgenda(running, data.ledger.spans, progress, moment);
 
   const ledger = draftOf(data.ledger);
   const { results, missed } = play(events, ledger, { data, catalogue, running, moment });

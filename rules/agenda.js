@@ -7,10 +7,10 @@ const RANK = { end: 0, start: 1, point: 1, miss: 1 };
 
 /**
  * What has happened since the last wake, in the order it counts, and what comes next.
- * `rules` are the running ones, oldest first. `nextDays` has, for each rule that was running at the
- * last wake, the day of the run it was waiting for: unlike an instant, a day survives a zone change.
+ * `rules` are the running ones, oldest first. `progress` has, for each rule that was running at the
+ * last wake, the `nextDay` it was waiting for: unlike an instant, a day survives a zone change.
  */
-export function readAgenda(rules, spans, nextDays, moment) {
+export function readAgenda(rules, spans, progress, moment) {
   const { now, zone } = moment;
   const places = new Map(rules.map((rule, place) => [rule.id, place]));
   const applied = new Set();
@@ -40,7 +40,7 @@ export function readAgenda(rules, spans, nextDays, moment) {
       nextAt = Math.min(nextAt, run.end);
     }
 
-    const due = dueRun(rule, nextDays.get(rule.id), moment);
+    const due = dueRun(rule, progress.get(rule.id)?.nextDay, moment);
     if (due?.end === null) add(isMissed(due, moment) ? 'miss' : 'point', due);
     else if (due && due.end <= now && isNew(due)) add('miss', due);
 

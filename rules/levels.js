@@ -1,4 +1,4 @@
-import { ringerValue } from './controls.js';
+import { ringerValue, STREAM_CONTROLS } from './controls.js';
 import { dndHides } from './dnd.js';
 
 export const STREAMS = ['media', 'ring', 'notification', 'alarm', 'call'];
@@ -37,8 +37,8 @@ export const visibleLevels = (audio, fallback) =>
   byStream((stream) => (dndHides(audio, stream) ? fallback : audio.levels)[stream]);
 
 /** The levels found at first launch. One that is hidden then gets a middling, audible value. */
-export function firstDefaults(audio, ranges) {
-  const middling = byStream((stream) => Math.ceil((ranges[stream].max * 2) / 3));
+export function firstDefaults(audio) {
+  const middling = byStream((stream) => Math.ceil((audio.ranges[stream].max * 2) / 3));
   const levels = visibleLevels(audio, middling);
   if (audio.ringer === 'normal') return levels;
   return { ...levels, ring: middling.ring, notification: middling.notification };
@@ -50,7 +50,7 @@ export function matchesProfile(profile, audio) {
   const same = (stream) =>
     dndHides(audio, stream) ||
     levels[stream] === clampLevel(profile.levels[stream], ranges[stream]);
-  if (!['media', 'alarm', 'call'].every(same)) return false;
+  if (!STREAM_CONTROLS.every(same)) return false;
 
   const { mode } = ringerValue(profile.ringerMode, profile.levels);
   const dndOpen = profile.dndMode === 'unchanged';

@@ -1,7 +1,7 @@
 // Plays scenario files on the simulated phone. The format is in docs/scenarios.md.
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import { parseScenario, ScenarioError } from './scenario/format.js';
+import { parseScenario } from './scenario/format.js';
 import { differences, look, setUpScenario } from './scenario/player.js';
 
 const DIFFERED = 1;
@@ -26,7 +26,7 @@ async function playFile(file) {
 
   for (const [index, step] of scenario.steps.entries()) {
     if (Date.parse(step.at) < phone.state.now) {
-      throw new ScenarioError(`steps[${index}].at: ${step.at} has passed on the phone's clock`);
+      throw new Error(`steps[${index}].at: ${step.at} has passed on the phone's clock`);
     }
     const { error, warning } = await play(step);
     if (error) console.log(JSON.stringify({ file, error }));

@@ -17,7 +17,7 @@ const refused = (code) => ({
 // A return stays owed: dropped, it would leave the phone quiet and make that the next "previous".
 const ignored = (write, stuckAt) => ({ cause: 'ignored', retry: write.kind === 'return', stuckAt });
 
-/** Writes a level unless it already holds. Sliders and schedules both end up here. */
+/** Writes a level unless it already holds. */
 export async function writeLevel(audio, stream, level, { force = false } = {}) {
   return force || (await audio.get(stream)) !== level ? audio.set(stream, level) : null;
 }

@@ -16,7 +16,7 @@ export function createLoader({ database, stores, reader, tell }) {
         await tell(damageMessage(titles, damaged.includes('ledger')));
       }
       const audio = await reader.readAudio();
-      const defaultLevels = data.settings.defaultLevels ?? firstDefaults(audio, audio.ranges);
+      const defaultLevels = data.settings.defaultLevels ?? firstDefaults(audio);
       const settings = { ...data.settings, defaultLevels };
       await database.keep(recover({ ...data, settings }, damaged, audio.levels, zone));
       damaged = [];

@@ -1,8 +1,6 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useRef } from 'react';
-import { View } from 'react-native';
 import { useActions, useData } from '../../components/appContext.js';
-import { Icon } from '../../components/Icon.jsx';
 import { LevelSlider } from '../../components/LevelSlider.jsx';
 import { masterShare } from '../../rules/levels.js';
 
@@ -19,11 +17,7 @@ export function MasterSlider() {
       min={0}
       max={100}
       describe={(value) => `${value}%`}
-      leading={
-        <View className="w-12 items-center">
-          <Icon of={Volume2} />
-        </View>
-      }
+      icon={Volume2}
       onGrab={() => (moveTo.current = grabMaster())}
       onMove={(value) => moveTo.current(value / 100)}
     />

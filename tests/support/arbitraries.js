@@ -52,18 +52,13 @@ const rule = ({ spansOnly }) =>
     .filter(({ startMinute, endMinute }) => startMinute !== endMinute);
 
 /** The fields of a scenario that starts two days before Europe's clocks go forward. */
-export const world = ({
-  spansOnly = false,
-  ringerModes = ['normal', 'vibrate', 'silent'],
-  phone = {},
-} = {}) =>
+export const world = ({ spansOnly = false, ringerModes = ['normal', 'vibrate', 'silent'] } = {}) =>
   fc.record({
     zone: oneOf(...ZONES),
     start: fc.constant('2027-03-26T07:07:00Z'),
     phone: fc.record({
       quirks: fc.subarray(['silentTurnsDndOn', 'linkedRing', 'globalDnd', 'priorityMutesAlarms']),
       ringer: oneOf(...ringerModes),
-      ...phone,
     }),
     profiles: fc.tuple(...PROFILE_IDS.map((id) => profile(id, ringerModes))),
     schedules: fc

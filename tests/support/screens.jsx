@@ -5,8 +5,8 @@ import { App } from '../../app/App.jsx';
 import { newPhoneState } from '../../device/simulated/phoneState.js';
 import { playPurchase } from '../../device/simulated/playStore.js';
 import { createSimulatedPhone } from '../../device/simulated/simulatedPhone.js';
-import { look } from '../../tools/scenario/player.js';
-import { jan, storedValue } from './world.js';
+import { look, storedValue } from '../../tools/scenario/player.js';
+import { jan } from './world.js';
 
 // Animations and navigation run on timers, which the tests move on themselves.
 jest.useFakeTimers();

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { AUDIO_WRITES } from '../../device/simulated/simulatedPhone.js';
 import { parseScenario } from '../../tools/scenario/format.js';
-import { look, setUpScenario } from '../../tools/scenario/player.js';
+import { look, setUpScenario, storedValue } from '../../tools/scenario/player.js';
 
 export const AS_SHIPPED = {
   media: 10,
@@ -57,8 +58,6 @@ export async function setUp(fields = {}, openFile = undefined) {
   };
 }
 
-export const storedValue = ({ state }, key) => JSON.parse(state.storage[key] ?? '{}').data;
-
 /** From now on, lists each call that the app makes to the phone as `[name, ...args]`. */
 export function recordCalls(phone) {
   const calls = [];
@@ -69,7 +68,7 @@ export function recordCalls(phone) {
   return calls;
 }
 
-export const isAudioWrite = ([name]) => /^set(StreamLevel|RingerMode|DndMode)$/.test(name);
+export const isAudioWrite = ([name]) => AUDIO_WRITES.includes(name);
 
 /** Makes the named calls fail until the returned function is called. */
 export function failCalls(phone, ...names) {

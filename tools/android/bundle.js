@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 
+export const BYTECODE_LIMIT = 4_500_000;
 const PLAIN_EXPORT = '.cache/android-bundle';
 
 function bundleFile(exportFolder, extension) {

@@ -3,10 +3,9 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { config } from '../../device/config.js';
-import { bytecodeBytes, exportBundle, isInterfaceModule } from './bundle.js';
+import { BYTECODE_LIMIT, bytecodeBytes, exportBundle, isInterfaceModule } from './bundle.js';
 import { wakeBundle } from './wakeBundle.js';
 
-const BYTECODE_LIMIT = 4_500_000;
 const MODULE = 'modules/volume-control/android/src/main';
 // docs/android.md says which feature uses each.
 const PERMISSIONS = [

@@ -5,8 +5,6 @@ import { DND_MODES } from '../../rules/dnd.js';
 import { byStream, RINGER_MODES } from '../../rules/levels.js';
 import { describeIssue, Id, Level, Timestamp } from '../../rules/records.js';
 
-export class ScenarioError extends Error {}
-
 function isZone(name) {
   try {
     return Number.isFinite(zoneOffset(name, 0));
@@ -54,9 +52,9 @@ export function parseScenario(bytes) {
   try {
     json = JSON.parse(new TextDecoder().decode(bytes));
   } catch (error) {
-    throw new ScenarioError(`Not JSON: ${error.message}`);
+    throw new Error(`Not JSON: ${error.message}`);
   }
   const { success, output, issues } = v.safeParse(Scenario, json, { abortEarly: true });
-  if (!success) throw new ScenarioError(describeIssue(issues[0]));
+  if (!success) throw new Error(describeIssue(issues[0]));
   return output;
 }

@@ -4,7 +4,6 @@ import { playPurchase } from '../../device/simulated/playStore.js';
 import { createSimulatedPhone } from '../../device/simulated/simulatedPhone.js';
 import { byStream } from '../../rules/levels.js';
 import { toIso } from '../../rules/time.js';
-import { ScenarioError } from './format.js';
 
 const shortIso = (instant) => toIso(instant).replace('.000Z', 'Z');
 
@@ -16,9 +15,11 @@ function refusalText({ saved, errors }) {
     .join('; ');
 }
 
+export const storedValue = ({ state }, key) => JSON.parse(state.storage[key] ?? '{}').data;
+
 /** The phone's true state, read without waking anything. */
 export function look({ state, hardware }) {
-  const stored = (key) => state.storage[key] && JSON.parse(state.storage[key]).data;
+  const stored = (key) => storedValue({ state }, key);
   const alarms = Object.values(state.alarms).map(({ at }) => at);
   return {
     ...byStream(hardware.trueLevel),
@@ -57,7 +58,7 @@ export async function setUpScenario(
     ]) {
       for (const [index, record] of records.entries()) {
         const refusal = refusalText(await save(record));
-        if (refusal) throw new ScenarioError(`${list}[${index}].${refusal}`);
+        if (refusal) throw new Error(`${list}[${index}].${refusal}`);
       }
     }
   });
