@@ -1,8 +1,7 @@
 import { createCatalogue } from '../rules/controls.js';
 import { allowances } from '../rules/premium.js';
 import { restartRule } from '../rules/runResults.js';
-import { runsAhead } from '../rules/runs.js';
-import { checkSchedule } from '../rules/scheduleDraft.js';
+import { checkSchedule, undateIfOver } from '../rules/scheduleDraft.js';
 import { attemptEdit, withoutRecord, withRecord } from './edits.js';
 
 const isOnlyASwitch = (fields) =>
@@ -17,10 +16,9 @@ export function createScheduleActions({ phone, wake }) {
       const mayBeCustom = isOnlyASwitch(fields) || allowances(data, moment.now).customSchedules;
       if (draft.repeat === 'custom' && !mayBeCustom) return { needsPremium: true };
 
-      const switchedBackOn = known && !known.enabled && draft.enabled && draft.repeat === 'once';
-      if (switchedBackOn && !runsAhead(draft, moment.now, moment.zone, 1).length) draft.dates = [];
-
-      const { record, errors } = checkSchedule(draft, createCatalogue(data), moment);
+      const switchedBackOn = known && !known.enabled && draft.enabled;
+      const rule = switchedBackOn ? undateIfOver(draft, moment) : draft;
+      const { record, errors } = checkSchedule(rule, createCatalogue(data), moment);
       if (!record) return { errors };
       const runs = restartRule(data.runs, record.id);
       return { changes: { schedules: withRecord(data.schedules, record), runs } };

@@ -1,5 +1,5 @@
 import { checkRecord, Schedule } from './records.js';
-import { dateOnce } from './runs.js';
+import { dateOnce, runsAhead } from './runs.js';
 
 /** Drops what the chosen action and repeat do not use, and dates a `once` rule that has no date. */
 function tidy(draft, { now, zone }) {
@@ -16,6 +16,12 @@ function tidy(draft, { now, zone }) {
     intervalDays: repeat === 'custom' ? draft.intervalDays : null,
   };
   return repeat === 'once' && dates.length === 0 ? dateOnce(rule, now, zone) : rule;
+}
+
+/** A `once` rule whose run is over loses its date, so that saving gives it the next one. */
+export function undateIfOver(rule, { now, zone }) {
+  const isOver = rule.repeat === 'once' && !runsAhead(rule, now, zone, 1).length;
+  return isOver ? { ...rule, dates: [] } : rule;
 }
 
 /** `{ record }` ready to store, or `{ errors }` by field. */

@@ -9,6 +9,7 @@ import { Panel } from '../../components/Panel.jsx';
 import { TextField } from '../../components/TextField.jsx';
 import { ToggleRow } from '../../components/ToggleRow.jsx';
 import { useDraft } from '../../components/useDraft.js';
+import { undateIfOver } from '../../rules/scheduleDraft.js';
 import { ActionFields } from './ActionFields.jsx';
 import { RepeatFields } from './RepeatFields.jsx';
 import { RunPreview } from './RunPreview.jsx';
@@ -30,19 +31,15 @@ const NEW_RULE = {
 };
 
 /** The fields that the user edits. A wake may change the others while the editor is open. */
-function draftOf(rule) {
-  const draft = Object.fromEntries(Object.keys(NEW_RULE).map((key) => [key, rule[key]]));
-  const needsNewDate = rule.repeat === 'once' && !rule.enabled;
-  return needsNewDate ? { ...draft, dates: [] } : draft;
-}
+const draftOf = (rule) => Object.fromEntries(Object.keys(NEW_RULE).map((key) => [key, rule[key]]));
 
 export function ScheduleEditorScreen({ route }) {
   const id = route.params?.id;
   const saved = useData('schedules', (schedules) => schedules.find((rule) => rule.id === id));
   const isLocked = !useAllowances().customSchedules && saved?.repeat === 'custom';
-  const { saveSchedule, deleteSchedule } = useActions();
+  const { saveSchedule, deleteSchedule, readMoment } = useActions();
   const [deleting, setDeleting] = useState(false);
-  const form = useDraft(() => ({ ...draftOf(saved ?? NEW_RULE), id }));
+  const form = useDraft(() => ({ ...draftOf(undateIfOver(saved ?? NEW_RULE, readMoment())), id }));
   const { draft, errors, change } = form;
 
   return (

@@ -118,3 +118,16 @@ test.each([
     expect(screen.queryByRole('button', { name: button })).toBeNull();
   },
 );
+
+test.each([
+  ['keeps a date that is still ahead', '2027-06-01', '2027-06-01'],
+  ['gives a finished one the next date', '2027-01-04', '2027-01-11'],
+])('editing a once rule that is off %s', async (_, date, expected) => {
+  const rule = { ...NIGHT, repeat: 'once', dates: [date], enabled: false };
+  const user = await openApp({ schedules: [rule] });
+  await user.tab('Schedules');
+  await user.press(/^22:00/);
+  await user.press('Switched on', 'switch');
+  await user.press('Save');
+  expect(user.stored('schedules')).toMatchObject([{ enabled: true, dates: [expected] }]);
+});
