@@ -9,7 +9,7 @@ import { logChange } from '../rules/changeLog.js';
 import { dateOfDay } from '../rules/time.js';
 import { backupRefusal, storageMessage } from './messages.js';
 
-export function createBackupActions({ phone, database, stores, reader, wake, tell }) {
+export function createBackupActions({ phone, database, stores, reader, wake, tell, showOnScreen }) {
   async function exportBackup() {
     // Unread data shows as defaults, and a backup of those would pass for the user's own.
     if (!stores.status.getState().loaded) return tell(storageMessage('read'));
@@ -30,7 +30,8 @@ export function createBackupActions({ phone, database, stores, reader, wake, tel
     } catch (error) {
       const unreadable = `The file could not be read: ${error.message}`;
       const refusal = backupRefusal(error instanceof BackupError ? error.message : unreadable);
-      await tell(refusal);
+      // The picker can answer before Android counts the app as in front again.
+      showOnScreen(refusal);
       return { refusal };
     }
   }

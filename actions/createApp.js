@@ -21,7 +21,7 @@ export function createApp(phone) {
   const queue = createQueue();
   const messenger = createMessenger({ phone, stores });
   const reader = createPhoneReader({ phone, stores });
-  const parts = { phone, database, stores, queue, reader, tell: messenger.tell };
+  const parts = { phone, database, stores, queue, reader, ...messenger };
   const context = { ...parts, wake: createWake(parts) };
 
   const volume = createVolumeActions(context);

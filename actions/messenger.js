@@ -32,5 +32,5 @@ export function createMessenger({ phone, stores }) {
     stores.messages.setState(({ dialogs }) => ({ dialogs: dialogs.slice(1) }));
   const dismissSnackbar = () => stores.messages.setState({ snackbar: null });
 
-  return { tell, dismissDialog, dismissSnackbar };
+  return { tell, showOnScreen: show, dismissDialog, dismissSnackbar };
 }

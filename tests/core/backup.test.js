@@ -152,3 +152,16 @@ test('format 1 of the stored data opens whole, and its span in progress ends', a
   await phone.advanceTo(jan(12, '07:00'));
   expect(look(phone)).toMatchObject({ ringer: 'normal', dnd: 'off', ring: 6, profile: 'home' });
 });
+
+test('a refusal shows on screen even if the picker answers before the app is back in front', async () => {
+  const { phone, act } = await setUp({}, async () => {
+    await phone.leave();
+    return { size: 0, bytes: async () => Buffer.from('') };
+  });
+  const dialogs = await act(async (actions, { messages }) => {
+    await actions.pickBackup();
+    return messages.getState().dialogs;
+  });
+  expect(dialogs).toMatchObject([{ title: 'Backup file not recognised' }]);
+  expect(phone.state.tray).toEqual({});
+});
